@@ -1,0 +1,26 @@
+import { refreshBiometricType } from '@/lib/lock/biometricUnlock';
+import type { BackgroundEvent, ForegroundEvent } from '@/lib/services';
+import { selectTimeoutMs } from '@/lib/settings/settingsSlice';
+import type { AppThunk } from '@/lib/store';
+
+import { appBackgrounded, appForegrounded } from './sessionSlice';
+import { wipeSession } from './wipeSession';
+
+export function handleBackground({ backgroundedAt }: BackgroundEvent): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(appBackgrounded(backgroundedAt));
+    if (selectTimeoutMs(getState()) === 0) void dispatch(wipeSession('timeout'));
+  };
+}
+
+export function handleForeground(event: ForegroundEvent): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    const elapsedMs = clock.getMonotonicMs() - event.backgroundedAt;
+    if (event.isSessionWiped || elapsedMs >= selectTimeoutMs(getState())) {
+      void dispatch(wipeSession('timeout'));
+    }
+    // The new foregroundCount lowers the cover, so it is dispatched after the lock.
+    dispatch(appForegrounded(event.foregroundCount));
+    void dispatch(refreshBiometricType());
+  };
+}
