@@ -1,0 +1,1 @@
+export type BrowserNotice = { type: 'tabLimitReached' | 'addressTooLong' | 'schemeBlocked' };
