@@ -1,0 +1,55 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { type Browser, chromium } from 'playwright-core';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+
+const MACOS_PATHS = [
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+];
+
+const WINDOWS_DIRECTORY_VARIABLES = ['PROGRAMFILES', 'PROGRAMFILES(X86)', 'LOCALAPPDATA'];
+
+/** Chromium makes no request of its own with these. */
+export const NO_TRAFFIC_ARGUMENTS = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+  '--no-first-run',
+];
+
+function listInstallPaths(): string[] {
+  const searchPaths = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
+  const windowsPaths = Object.entries(process.env)
+    .filter(([name]) => WINDOWS_DIRECTORY_VARIABLES.includes(name.toUpperCase()))
+    .map(([, directory = '']) => path.join(directory, 'Google/Chrome/Application/chrome.exe'));
+  return [...searchPaths, ...MACOS_PATHS, ...windowsPaths];
+}
+
+/** Returns `CHROMIUM_PATH`, or the path of an installed Chromium or Google Chrome. */
+export function findChromium(): string {
+  const configuredPath = process.env.CHROMIUM_PATH;
+  if (configuredPath && !existsSync(configuredPath)) {
+    throw new Error(`CHROMIUM_PATH is "${configuredPath}", which does not exist.`);
+  }
+  const executablePath = configuredPath || listInstallPaths().find(existsSync);
+  if (!executablePath) {
+    throw new Error(
+      'Chromium was not found. Install Chromium (on Debian: sudo apt install chromium) or Google ' +
+        'Chrome, or set CHROMIUM_PATH to its executable.',
+    );
+  }
+  return executablePath;
+}
+
+/** Starts a headless Chromium. */
+export function launchChromium(extraArguments: string[] = []): Promise<Browser> {
+  return chromium.launch({
+    executablePath: findChromium(),
+    args: [...NO_TRAFFIC_ARGUMENTS, ...extraArguments],
+  });
+}
