@@ -1,0 +1,7 @@
+import { browserSlice } from './browserSlice';
+import { dialogSlice } from './dialogSlice';
+
+export const browserReducers = {
+  browser: browserSlice.reducer,
+  pageDialogs: dialogSlice.reducer,
+};

@@ -1,0 +1,99 @@
+import { isSameHost, parseWebUrl } from './webUrl';
+import type { NetworkFailure } from './webView';
+
+/** An upgrade starts a new load, so the engine's own redirect limit does not end a chain of them. */
+export const MAX_UPGRADE_COUNT = 10;
+
+/** `link` is any request that the user did not type: a link, redirect, popup or download. */
+export type NavigationSource = 'typed' | 'typedWithoutScheme' | 'link';
+
+export type NavigationStep =
+  | { type: 'request'; url: string; source: NavigationSource }
+  | { type: 'failure'; url: string; reason: NetworkFailure | 'httpBlocked' };
+
+/** What the policy remembers between a request and its redirects or its failure. */
+export interface Navigation {
+  url: string;
+  /** True if the app chose HTTPS for `url`, so the host may not support it. */
+  isHttpsAssumed: boolean;
+  upgradedUrls: string[];
+}
+
+export interface NavigationError {
+  type: 'httpWarning' | 'certificate' | 'noConnection';
+  url: string;
+}
+
+export type NavigationDecision =
+  /** Send the request as it is. */
+  | { type: 'allow'; navigation: Navigation }
+  /** Request `navigation.url` instead: the same address with the other scheme. */
+  | { type: 'rewrite'; navigation: Navigation }
+  | { type: 'error'; error: NavigationError }
+  /** The URL is neither HTTP nor HTTPS. */
+  | { type: 'block' };
+
+export function isUrlAllowed(url: URL, httpAllowedHosts: readonly string[]): boolean {
+  return url.protocol === 'https:' || httpAllowedHosts.includes(url.hostname);
+}
+
+function replaceScheme(url: string, scheme: 'http' | 'https'): string {
+  return url.replace(/^https?/, scheme);
+}
+
+function removeFragment(url: string): string {
+  return url.replace(/#.*/, '');
+}
+
+function createError(type: NavigationError['type'], url: string): NavigationDecision {
+  return { type: 'error', error: { type, url } };
+}
+
+function decideUpgrade(httpUrl: string, previous: Navigation | null): NavigationDecision {
+  const url = replaceScheme(httpUrl, 'https');
+  const upgradedUrls = previous?.upgradedUrls ?? [];
+  const attemptedUrls = previous ? [previous.url, ...upgradedUrls] : [];
+  const wasAttempted = attemptedUrls.map(removeFragment).includes(removeFragment(url));
+  if (wasAttempted || upgradedUrls.length >= MAX_UPGRADE_COUNT) {
+    return createError('httpWarning', httpUrl);
+  }
+  return {
+    type: 'rewrite',
+    navigation: { url, isHttpsAssumed: true, upgradedUrls: [...upgradedUrls, url] },
+  };
+}
+
+/**
+ * The HTTPS policy for pages and downloads. `previous` is the `navigation` of the decision that
+ * led to `step`, or null if `step` is a new request by the user.
+ */
+export function decideNavigation(
+  step: NavigationStep,
+  previous: Navigation | null,
+  httpAllowedHosts: readonly string[],
+): NavigationDecision {
+  const parsedUrl = parseWebUrl(step.url);
+  if (!parsedUrl) return { type: 'block' };
+  const url = parsedUrl.href;
+  const upgradedUrls = previous?.upgradedUrls ?? [];
+  const wasHttpsAssumed = previous?.isHttpsAssumed === true && isSameHost(previous.url, url);
+
+  if (step.type === 'request') {
+    if (isUrlAllowed(parsedUrl, httpAllowedHosts)) {
+      const isHttpsAssumed =
+        parsedUrl.protocol === 'https:' &&
+        (wasHttpsAssumed || step.source === 'typedWithoutScheme');
+      return { type: 'allow', navigation: { url, isHttpsAssumed, upgradedUrls } };
+    }
+    return step.source === 'link' ? decideUpgrade(url, previous) : createError('httpWarning', url);
+  }
+
+  if (step.reason === 'certificate') return createError('certificate', url);
+  if (step.reason === 'httpBlocked') return createError('httpWarning', url);
+  if (step.reason !== 'connection' || !wasHttpsAssumed) return createError('noConnection', url);
+
+  const httpUrl = replaceScheme(url, 'http');
+  return httpAllowedHosts.includes(parsedUrl.hostname)
+    ? { type: 'rewrite', navigation: { url: httpUrl, isHttpsAssumed: false, upgradedUrls } }
+    : createError('httpWarning', httpUrl);
+}
