@@ -13,6 +13,7 @@ const BRIDGE_SCRIPT = `
   }
 
   addEventListener('DOMContentLoaded', () => {
+    previewReportTitle('');
     const title = document.querySelector('title');
     if (title) new MutationObserver(() => previewReportTitle('')).observe(title, { childList: true });
   });

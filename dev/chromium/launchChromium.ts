@@ -51,5 +51,6 @@ export function launchChromium(extraArguments: string[] = []): Promise<Browser> 
   return chromium.launch({
     executablePath: findChromium(),
     args: [...NO_TRAFFIC_ARGUMENTS, ...extraArguments],
+    ignoreDefaultArgs: ['--disable-popup-blocking'],
   });
 }

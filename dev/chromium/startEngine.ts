@@ -8,6 +8,7 @@ import { WebSocketServer } from 'ws';
 import { PDFJS_PATH } from '../engineProtocol';
 import { closeServer, listenOnLoopback } from '../loopbackServer';
 import { FIXTURE_HOSTS } from '../sites/fixtureHosts';
+import { closePopups } from './closePopups';
 import { EngineConnection, type EngineOptions } from './EngineConnection';
 import { launchChromium } from './launchChromium';
 
@@ -25,8 +26,8 @@ function getChromiumArguments({ sites, isOffline, pixelRatio }: EngineOptions): 
     `--force-device-scale-factor=${pixelRatio}`,
     // As in Android's WebView, a page's frames share one process, so one CDP session reaches all.
     '--disable-site-isolation-trials',
-    // A page's request for a window is reported, and the app opens a tab for it.
-    '--block-new-web-contents',
+    // Otherwise Chromium's own warning, which a WebView lacks, replaces a form post to this host.
+    '--unsafely-treat-insecure-origin-as-secure=http://plain.test',
     '--disable-auto-reload',
     '--test-third-party-cookie-phaseout',
     '--deny-permission-prompts',
@@ -44,6 +45,7 @@ interface ServerOptions {
 /** Starts the Chromium that stands in for the phone's web engine, and its WebSocket server. */
 export async function startEngine(options: EngineOptions & ServerOptions) {
   const browser = await launchChromium(getChromiumArguments(options));
+  await closePopups(browser);
   const servePdfjs = sirv(path.dirname(require.resolve('pdfjs-dist')));
   const server = createServer((request, response) => {
     if (options.handlePageRequest && !request.url?.startsWith(PDFJS_PATH)) {
