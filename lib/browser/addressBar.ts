@@ -16,8 +16,12 @@ export type AddressIcon = 'blank' | 'secure' | 'http' | 'certificateError' | 'ne
 export function getDisplayHost(url: string | null): DisplayHost | null {
   const parsedUrl = url === null ? null : parseWebUrl(url);
   if (!parsedUrl) return null;
-  // With private suffixes, the owner of `name.github.io` is part of the domain.
-  const { subdomain } = parseHostname(parsedUrl.hostname, { allowPrivateDomains: true });
+  const { subdomain } = parseHostname(parsedUrl.hostname, {
+    // Makes the owner of `name.github.io` part of the domain.
+    allowPrivateDomains: true,
+    // Engines load names that the DNS rules forbid, such as a label that ends with a hyphen.
+    validateHostname: false,
+  });
   const prefix = subdomain ? `${subdomain}.` : '';
   return { prefix, domain: parsedUrl.host.slice(prefix.length) };
 }

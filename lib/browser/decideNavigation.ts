@@ -4,8 +4,8 @@ import type { NetworkFailure } from './webView';
 /** An upgrade starts a new load, so the engine's own redirect limit does not end a chain of them. */
 export const MAX_UPGRADE_COUNT = 10;
 
-/** `link` is any request that the user did not type: a link, redirect, popup or download. */
-export type NavigationSource = 'typed' | 'typedWithoutScheme' | 'link';
+/** `link` is any other request: a redirect, a script's navigation, a popup or a download. */
+export type NavigationSource = 'typed' | 'typedWithoutScheme' | 'tappedLink' | 'link';
 
 export type NavigationStep =
   | { type: 'request'; url: string; source: NavigationSource }
@@ -49,11 +49,20 @@ function createError(type: NavigationError['type'], url: string): NavigationDeci
   return { type: 'error', error: { type, url } };
 }
 
-function decideUpgrade(httpUrl: string, previous: Navigation | null): NavigationDecision {
+function decideUpgrade(
+  httpUrl: string,
+  source: 'tappedLink' | 'link',
+  previous: Navigation | null,
+): NavigationDecision {
   const url = replaceScheme(httpUrl, 'https');
+  const isSameUrl = (otherUrl: string) => removeFragment(otherUrl) === removeFragment(url);
   const upgradedUrls = previous?.upgradedUrls ?? [];
-  const attemptedUrls = previous ? [previous.url, ...upgradedUrls] : [];
-  const wasAttempted = attemptedUrls.map(removeFragment).includes(removeFragment(url));
+  const upgradeCount = upgradedUrls.filter(isSameUrl).length;
+  // A double tap repeats a request, just as a redirect from HTTPS back to HTTP does.
+  const wasAttempted =
+    source === 'tappedLink'
+      ? upgradeCount >= 2
+      : upgradeCount >= 1 || (previous !== null && isSameUrl(previous.url));
   if (wasAttempted || upgradedUrls.length >= MAX_UPGRADE_COUNT) {
     return createError('httpWarning', httpUrl);
   }
@@ -85,7 +94,9 @@ export function decideNavigation(
         (wasHttpsAssumed || step.source === 'typedWithoutScheme');
       return { type: 'allow', navigation: { url, isHttpsAssumed, upgradedUrls } };
     }
-    return step.source === 'link' ? decideUpgrade(url, previous) : createError('httpWarning', url);
+    return step.source === 'link' || step.source === 'tappedLink'
+      ? decideUpgrade(url, step.source, previous)
+      : createError('httpWarning', url);
   }
 
   if (step.reason === 'certificate') return createError('certificate', url);

@@ -6,6 +6,7 @@ import { browserActions } from './browserSlice';
 import { getTab } from './browserState';
 import { decideNavigation } from './decideNavigation';
 import { selectLiveView } from './selectors';
+import { getTabContent, hasUncommittedNavigation } from './tab';
 import type { NavigationRequest } from './webView';
 
 // The page supplies the content of these frames itself, so they send no request.
@@ -22,21 +23,25 @@ export function handleNavigationRequest(
     if (!view) return false;
     if (!isMainFrame && LOCAL_FRAME_URL.test(url)) return true;
 
-    const { id: tabId, navigation, error } = getTab(state.browser, view.tabId);
+    const { tabId } = view;
+    const tab = getTab(state.browser, tabId);
+    const isTap = hasUserGesture && getTabContent(tab) === 'page';
+    // An engine can pass a tap's gesture on to its redirects, which must not restart the chain.
+    const previous = isTap && !hasUncommittedNavigation(tab) ? null : tab.navigation;
     const decision = decideNavigation(
-      { type: 'request', url, source: 'link' },
-      hasUserGesture ? null : navigation,
+      { type: 'request', url, source: isTap ? 'tappedLink' : 'link' },
+      previous,
       state.session.httpAllowedHosts,
     );
     if (decision.type === 'block') {
-      if (hasUserGesture) dispatch(noticeShown({ type: 'schemeBlocked' }));
+      if (isTap) dispatch(noticeShown({ type: 'schemeBlocked' }));
       return false;
     }
     if (!isMainFrame) return decision.type === 'allow';
     // The page behind an error page is still running, and must not replace it.
-    if (error) return false;
+    if (tab.error) return false;
 
-    if (hasUserGesture) dispatch(browserActions.userNavigated({ tabId, typedUrl: null }));
+    if (isTap) dispatch(browserActions.userNavigated({ tabId, typedUrl: null }));
     if (decision.type === 'allow') {
       dispatch(browserActions.navigationAllowed({ tabId, navigation: decision.navigation }));
       return true;

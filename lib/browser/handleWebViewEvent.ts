@@ -65,7 +65,7 @@ function handleWindowRequest(opener: Tab, { url }: EventOfType<'windowRequested'
 function handleDownload(tab: Tab, { url, mimeType }: EventOfType<'downloadRequested'>): AppThunk {
   return (dispatch) => {
     void dispatch(requestDownload({ url, mimeType }));
-    if (tab.viewState !== 'committed' && !tab.error) dispatch(abandonNavigation(tab));
+    if (!tab.error) dispatch(abandonNavigation(tab));
   };
 }
 

@@ -3,7 +3,7 @@ import type { AppThunk } from '@/lib/store';
 import type { LiveView } from './browserState';
 import { dialogActions } from './dialogSlice';
 import { selectPageDialog, selectSelectedView, selectViewDialogs } from './selectors';
-import type { Tab } from './tab';
+import { hasUncommittedNavigation, type Tab } from './tab';
 import { sanitizeLine, sanitizeParagraphs } from './untrustedText';
 import { parseWebUrl } from './webUrl';
 import type { DialogResponse, PageDialog } from './webView';
@@ -27,7 +27,8 @@ function sanitizeDialog(dialog: PageDialog): PageDialog {
 export function queueDialog(view: LiveView, tab: Tab, dialog: PageDialog): AppThunk {
   return (dispatch, getState, { webViews }) => {
     const { queue, isSilenced } = selectViewDialogs(getState(), view);
-    if (isSilenced || tab.error || queue.length >= MAX_QUEUED_DIALOG_COUNT) {
+    const isFromNextPage = dialog.type === 'httpAuth' && hasUncommittedNavigation(tab);
+    if ((isSilenced && !isFromNextPage) || tab.error || queue.length >= MAX_QUEUED_DIALOG_COUNT) {
       webViews.get(view.tabId)?.respondToDialog(dialog.id, DISMISSAL);
     } else {
       dispatch(dialogActions.dialogQueued({ viewKey: view.key, dialog: sanitizeDialog(dialog) }));

@@ -20,7 +20,7 @@ const SCHEME_AND_AUTHORITY = /^(https?:\/+)?[^/?#]*/i;
 // Also matches the mistyped forms `https:/` and `https//`.
 const WEB_SCHEME = /^(https?)(?::[/\\]+|\/\/)/i;
 const AUTHORITY_END = /[/\\?#]|$/;
-const PORT = /:\d+$/;
+const NAME_AND_PORT = /^[a-z][\w.-]*:\d+$/i;
 const IP_ADDRESS = /^(\d{1,3}(\.\d{1,3}){3}|\[.+\])(:\d+)?$/;
 const DOTTED_NAME = /^[\w-]+(\.[\w-]+)+\.?$/;
 
@@ -37,6 +37,12 @@ const PRIVATE_SUFFIXES = [
   'test',
 ];
 
+function replaceFullwidthCharacters(text: string): string {
+  return text
+    .replace(FULLWIDTH_ASCII, (character) => character.normalize('NFKC'))
+    .replace(/。/g, '.');
+}
+
 /** Removes what mail clients and East Asian keyboards add to an address. */
 function normalizeAddress(text: string): string {
   const address = text
@@ -44,9 +50,7 @@ function normalizeAddress(text: string): string {
     .trim()
     .replace(/^<([^>]+)>$/, '$1')
     .replace(/^\/\//, '')
-    .replace(SCHEME_AND_AUTHORITY, (prefix) =>
-      prefix.replace(FULLWIDTH_ASCII, (character) => character.normalize('NFKC')),
-    );
+    .replace(SCHEME_AND_AUTHORITY, replaceFullwidthCharacters);
   const lines = address.split(LINE_BREAK).map((line) => line.trim());
   // After a scheme, a line break is wrapping. Without one, it separates words.
   return lines.join(WEB_SCHEME.test(address) ? '' : ' ');
@@ -54,16 +58,19 @@ function normalizeAddress(text: string): string {
 
 function hasKnownSuffix(hostname: string): boolean {
   if (!DOTTED_NAME.test(hostname)) return hostname === 'localhost';
-  const { isIcann, publicSuffix } = parseHostname(hostname);
+  const { isIcann, publicSuffix } = parseHostname(hostname, { validateHostname: false });
   return isIcann === true || PRIVATE_SUFFIXES.includes(publicSuffix ?? '');
 }
 
 /** Distinguishes `example.com` from `array.length`, `3.14`, `before:2020` and an email address. */
 function isLikelyAddress(hostname: string, authority: string, remainder: string): boolean {
   const hasPath = remainder.startsWith('/');
-  if (authority.includes('@') || (!hasPath && /\s/.test(remainder))) return false;
+  const isEmailOrScheme = authority.includes('@') || authority.endsWith(':');
+  if (isEmailOrScheme || (!hasPath && /\s/.test(remainder))) return false;
   return (
-    IP_ADDRESS.test(authority) || hasKnownSuffix(hostname) || (hasPath && PORT.test(authority))
+    IP_ADDRESS.test(authority) ||
+    hasKnownSuffix(hostname) ||
+    (hasPath && NAME_AND_PORT.test(authority))
   );
 }
 

@@ -50,6 +50,10 @@ export function getTabContent(tab: Tab): TabContent {
   return tab.isLoading ? 'loading' : 'blank';
 }
 
+export function hasUncommittedNavigation({ navigation, url }: Tab): boolean {
+  return navigation !== null && (navigation.isHttpsAssumed || navigation.url !== url);
+}
+
 /** The address of the tab, or null for a blank one. It is never a page's uncommitted request. */
 export function getDisplayUrl(tab: Tab): string | null {
   if (getTabContent(tab) === 'blank') return null;

@@ -1,0 +1,206 @@
+import { wipeSession } from '@/lib/session/wipeSession';
+import { launchBrowser, type TestBrowser } from '@/test/launchBrowser';
+
+import { continueOverHttp, goBack, reloadPage, submitAddress } from './navigationCommands';
+import { selectVisibleViewKey } from './selectors';
+import { switchToTab } from './tabCommands';
+
+const HTTP_URL = 'http://old.test/';
+const HTTP_WARNING = { type: 'httpWarning', url: HTTP_URL };
+
+let browser: TestBrowser;
+
+beforeEach(async () => {
+  browser = await launchBrowser();
+});
+
+describe('the HTTP warning', () => {
+  it('mounts no view for a typed HTTP address', () => {
+    browser.dispatch(submitAddress(HTTP_URL));
+
+    expect(browser.getTab().error).toEqual(HTTP_WARNING);
+    expect(browser.getInitialUrls()).toEqual([]);
+  });
+
+  it('follows a failed HTTPS connection to a host typed without a scheme', () => {
+    browser.dispatch(submitAddress('old.test'));
+
+    browser.getView().failLoad('connection');
+
+    expect(browser.getTab().error).toEqual(HTTP_WARNING);
+  });
+
+  it('loads the page with the HTTP badge after "Continue once"', () => {
+    browser.dispatch(submitAddress(HTTP_URL));
+
+    browser.dispatch(continueOverHttp());
+    browser.getView().completeLoad();
+
+    expect(browser.getDisplay()).toEqual({ content: 'page', url: HTTP_URL, icon: 'http' });
+  });
+
+  it('returns after a wipe', async () => {
+    browser.dispatch(submitAddress(HTTP_URL));
+    browser.dispatch(continueOverHttp());
+    await browser.dispatch(wipeSession('manual'));
+
+    browser.dispatch(submitAddress(HTTP_URL));
+
+    expect(browser.getTab().error).toEqual(HTTP_WARNING);
+  });
+
+  it('goes back to a blank tab if there is no earlier page', () => {
+    browser.dispatch(submitAddress(HTTP_URL));
+
+    browser.dispatch(goBack());
+
+    expect(browser.getDisplay()).toEqual({ content: 'blank', url: null, icon: 'blank' });
+  });
+
+  it('goes back to the earlier page without reloading it', () => {
+    const view = browser.openPage('a.test');
+    browser.dispatch(submitAddress(HTTP_URL));
+
+    browser.dispatch(goBack());
+
+    expect(browser.getDisplay()).toMatchObject({ content: 'page', url: 'https://a.test/' });
+    expect(view.commands).toEqual([]);
+  });
+
+  it('stays when the page behind it changes its history', () => {
+    const view = browser.openPage('a.test');
+    browser.dispatch(submitAddress(HTTP_URL));
+
+    view.completeLoad({ url: 'https://a.test/#section' });
+
+    expect(browser.getTab().error).toEqual(HTTP_WARNING);
+  });
+
+  it('replaces an unapproved HTTP page that commits, and destroys its view', () => {
+    browser.openPage('a.test').emitEvent({ type: 'committed', url: HTTP_URL });
+
+    expect(browser.getTab()).toMatchObject({ error: HTTP_WARNING, url: 'https://a.test/' });
+    expect(browser.getInitialUrls()).toEqual([]);
+  });
+});
+
+describe('the certificate page', () => {
+  it('has no override', () => {
+    browser.dispatch(submitAddress('expired.test'));
+    browser.getView().failLoad('certificate');
+
+    browser.dispatch(continueOverHttp());
+
+    expect(browser.getTab().error).toEqual({ type: 'certificate', url: 'https://expired.test/' });
+    expect(browser.getState().session.httpAllowedHosts).toEqual([]);
+  });
+
+  it('is not replaced by a second failure of the same load', () => {
+    const view = browser.openPage('a.test');
+    browser.dispatch(submitAddress('expired.test'));
+
+    view.failLoad('certificate');
+    view.failLoad('connection');
+
+    expect(browser.getTab().error?.type).toBe('certificate');
+  });
+});
+
+describe('"No connection"', () => {
+  it('retries the URL that failed', () => {
+    const view = browser.openPage('a.test');
+    view.failLoad('offline', 'https://b.test/');
+
+    browser.dispatch(reloadPage());
+
+    expect(view.commands).toEqual([{ type: 'loadUrl', url: 'https://b.test/' }]);
+  });
+
+  it("hides the engine's own error page during the retry", () => {
+    const view = browser.openPage('a.test');
+    view.failLoad('offline', 'https://b.test/');
+    view.emitEvent({ type: 'committed', url: 'https://b.test/' });
+
+    browser.dispatch(reloadPage());
+
+    expect(selectVisibleViewKey(browser.getState())).toBeNull();
+  });
+
+  it('still offers HTTP when the retry of a host without a scheme cannot connect', () => {
+    browser.dispatch(submitAddress('old.test'));
+    browser.getView().failLoad('offline');
+
+    browser.dispatch(reloadPage());
+    browser.getView().failLoad('connection');
+
+    expect(browser.getTab().error).toEqual(HTTP_WARNING);
+  });
+
+  it('goes back by loading the earlier page again', () => {
+    const view = browser.openPage('a.test');
+    view.completeLoad({ url: 'https://a.test/next' });
+    view.failLoad('offline', 'https://b.test/');
+
+    browser.dispatch(goBack());
+
+    expect(browser.getInitialUrls()).toEqual(['https://a.test/next']);
+  });
+});
+
+describe('a renderer termination', () => {
+  const url = 'https://a.test/next';
+
+  function terminateRenderer() {
+    browser.getView().emitEvent({ type: 'rendererTerminated' });
+  }
+
+  beforeEach(() => browser.openPage('a.test').completeLoad({ url }));
+
+  it('reloads the current URL in a new view of the same session', () => {
+    const { sessionId } = browser.getView().props;
+
+    terminateRenderer();
+
+    expect(browser.getView().props).toMatchObject({ sessionId, initialUrl: url });
+  });
+
+  it('shows an error page the second time', () => {
+    terminateRenderer();
+    browser.getView().completeLoad();
+
+    terminateRenderer();
+
+    expect(browser.getTab().error).toEqual({ type: 'rendererTerminated', url });
+    expect(browser.getInitialUrls()).toEqual([]);
+  });
+
+  it('loads the page again on Retry', () => {
+    terminateRenderer();
+    terminateRenderer();
+
+    browser.dispatch(reloadPage());
+
+    expect(browser.getInitialUrls()).toEqual([url]);
+  });
+
+  it('reloads once more after the user opened another page', () => {
+    terminateRenderer();
+    browser.openPage('b.test');
+
+    terminateRenderer();
+
+    expect(browser.getDisplay()).toMatchObject({ content: 'loading', url: 'https://b.test/' });
+  });
+
+  it('reloads a hidden tab only when it is selected', () => {
+    const { id: tabId } = browser.getTab();
+    const view = browser.getView();
+    browser.openPageInNewTab('b.test');
+
+    view.emitEvent({ type: 'rendererTerminated' });
+    expect(browser.getInitialUrls()).not.toContain(url);
+
+    browser.dispatch(switchToTab(tabId));
+    expect(browser.getInitialUrls()).toContain(url);
+  });
+});
