@@ -106,7 +106,7 @@ module.exports = defineConfig([
           'jsx-attributes': {
             include: ['.*[lL]abel', 'title', 'subject', 'description', 'placeholder', '.*Text'],
           },
-          callees: { exclude: ['t', 'navigate', 'set[A-Z].*'] },
+          callees: { exclude: ['t', 'navigate', 'openScreen', 'set[A-Z].*'] },
         },
       ],
     },
