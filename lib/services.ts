@@ -98,6 +98,11 @@ export interface Clipboard {
   clearContent(): Promise<void>;
 }
 
+export interface SystemAppearance {
+  /** Applies the theme to what the system draws: bars, keyboard, pages and the next splash screen. */
+  setTheme(theme: 'system' | 'light' | 'dark'): void;
+}
+
 export interface PrivacyCoverControlProps {
   /** The cover is lowered when this equals `AppLifecycle.getForegroundCount()`. */
   foregroundCount: number;
@@ -116,6 +121,7 @@ export interface Services {
   keyStore: KeyStore;
   lockStorage: KeyValueStorage;
   settingsStorage: KeyValueStorage;
+  systemAppearance: SystemAppearance;
   webDataStore: WebDataStore;
   PdfView: ComponentType<PdfViewProps>;
   PrivacyCoverControl: ComponentType<PrivacyCoverControlProps>;

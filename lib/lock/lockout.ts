@@ -33,3 +33,13 @@ export function refreshLockout(): AppThunk<Promise<void>> {
       }
     });
 }
+
+/** Enables the keypad when the countdown has ended, even if storage cannot be updated. */
+export function endExpiredLockout(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { clock }) => {
+    const { pinLength, lockoutUntil } = getState().lock;
+    if (lockoutUntil === null || isLockedOut(lockoutUntil, clock.getMonotonicMs())) return;
+    dispatch(lockRecordChanged({ pinLength, lockoutUntil: null }));
+    await dispatch(refreshLockout()).catch(() => undefined);
+  };
+}

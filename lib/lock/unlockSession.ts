@@ -1,5 +1,6 @@
 import { sessionUnlocked, type Session } from '@/lib/session/sessionSlice';
 import type { AppThunk } from '@/lib/store';
+import { showTimeoutNotice } from '@/lib/vault/timeoutNotice';
 
 /**
  * Completes an authentication that began in `sessionAtStart`. Authentication is asynchronous, and
@@ -13,5 +14,6 @@ export function unlockSession(sessionAtStart: Session): AppThunk {
     const hasStayedInForeground =
       session.backgroundedAt === null && session.foregroundCount === sessionAtStart.foregroundCount;
     dispatch(sessionUnlocked({ isOwnerVerified: hasStayedInForeground }));
+    dispatch(showTimeoutNotice());
   };
 }

@@ -61,6 +61,11 @@ export function startApp(store: AppStore, services: Services): Unsubscribe {
     ),
     appLifecycle.addBackgroundListener((event) => store.dispatch(handleBackground(event))),
     appLifecycle.addForegroundListener((event) => store.dispatch(handleForeground(event))),
+    // The oldest listener: it gets the Back presses that no screen consumes.
+    appLifecycle.addBackListener(() => {
+      appLifecycle.moveToBackground();
+      return true;
+    }),
     clipboard.addCopyListener(() => void store.dispatch(recordCopy())),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());

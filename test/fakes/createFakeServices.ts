@@ -29,6 +29,7 @@ export function createFakeServices() {
     keyStore: new FakeKeyStore(),
     lockStorage: new FakeKeyValueStorage(),
     settingsStorage: new FakeKeyValueStorage(),
+    systemAppearance: { setTheme: jest.fn() },
     webDataStore: new FakeWebDataStore(),
     PdfView: jest.fn((_props: PdfViewProps) => null),
     PrivacyCoverControl: jest.fn((_props: PrivacyCoverControlProps) => null),
