@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { FormField } from '@/components/ui/FormField';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { renameItem } from '@/lib/vault/renameItem';
+
+interface RenameSheetProps {
+  itemId: string;
+  currentName: string;
+  onDismiss: () => void;
+}
+
+export function RenameSheet({ itemId, currentName, onDismiss }: RenameSheetProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [name, setName] = useState(currentName);
+  const [errorText, setErrorText] = useState<string>();
+
+  function handleNameChange(newName: string) {
+    setName(newName);
+    setErrorText(undefined);
+  }
+
+  async function handleSave() {
+    const result = await dispatch(renameItem(itemId, name));
+    if (result === 'renamed') onDismiss();
+    else if (result === 'nameEmpty' || result === 'nameTooLong') setErrorText(t(`vault.${result}`));
+    else setErrorText(t(`notice.${result}`));
+  }
+
+  return (
+    <ConfirmSheet
+      hasTextField
+      title={t('vault.rename')}
+      confirmLabel={t('common.save')}
+      onConfirm={handleSave}
+      onDismiss={onDismiss}
+    >
+      <FormField
+        autoFocus
+        selectTextOnFocus
+        label={t('vault.fileName')}
+        value={name}
+        errorText={errorText}
+        enterKeyHint="done"
+        onChangeText={handleNameChange}
+        onSubmitEditing={handleSave}
+      />
+    </ConfirmSheet>
+  );
+}
