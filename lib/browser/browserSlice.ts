@@ -10,11 +10,10 @@ import {
   createBrowserState,
   createView,
   endLoad,
-  findTabView,
   getResumeUrl,
   getTab,
+  removeFailedView,
   removeTab,
-  removeView,
   resumeTab,
   showError,
   startLoad,
@@ -23,6 +22,7 @@ import {
 } from './browserState';
 import type { Navigation, NavigationError } from './decideNavigation';
 import type { Tab } from './tab';
+import { isSameHost } from './webUrl';
 
 /** Creates the reducer of an action about one tab. It ignores the action if that tab is closed. */
 function createTabReducer<Payload = unknown>(
@@ -50,7 +50,7 @@ const tabReducers = {
   viewReplaced: createTabReducer<{ initialUrl: string }>((state, tab, { initialUrl }) =>
     createView(state, tab, initialUrl),
   ),
-  viewRemoved: createTabReducer(removeView),
+  viewRemoved: createTabReducer(removeFailedView),
   loadStarted: createTabReducer((state, tab) => {
     if (!tab.error) startLoad(state, tab);
   }),
@@ -61,6 +61,8 @@ const tabReducers = {
     tab.url = url;
     tab.typedUrl = null;
     tab.viewState = 'committed';
+    // The earlier page can change its history while another host is still connecting.
+    if (tab.navigation?.isHttpsAssumed && !isSameHost(tab.navigation.url, url)) return;
     // upgradedUrls outlives the commit, because the page can redirect to HTTP by script.
     const upgradedUrls = tab.navigation?.upgradedUrls ?? [];
     tab.navigation = { url, isHttpsAssumed: false, upgradedUrls };
@@ -80,12 +82,12 @@ const tabReducers = {
   loadFinished: createTabReducer((_state, tab) => endLoad(tab)),
   loadFailed: createTabReducer((state, tab) => {
     endLoad(tab);
-    if (tab.viewState === 'empty') removeView(state, tab);
+    if (tab.viewState === 'empty') removeFailedView(state, tab);
     else tab.viewState = 'failed';
   }),
   errorShown: createTabReducer<{ error: NavigationError }>((state, tab, { error }) => {
     showError(tab, error);
-    if (tab.viewState === 'empty') removeView(state, tab);
+    if (tab.viewState === 'empty') removeFailedView(state, tab);
   }),
   /** Returns to the last committed page, or to a blank tab if there is none. */
   navigationAbandoned: createTabReducer((state, tab) => {
@@ -93,10 +95,7 @@ const tabReducers = {
     tab.error = null;
     tab.navigation = null;
     if (tab.viewState === 'committed') return;
-    // If the abandoned load was that of the last page itself, loading it again could loop.
-    const initialUrl = findTabView(state, tab.id)?.initialUrl;
-    if (tab.viewState === 'empty' && initialUrl === tab.url) tab.url = null;
-    removeView(state, tab);
+    removeFailedView(state, tab);
     if (tab.url === null) return;
     startLoad(state, tab);
     createView(state, tab, tab.url);
@@ -106,9 +105,13 @@ const tabReducers = {
     const url = getResumeUrl(tab);
     // The usual cause is low memory, so a hidden tab reloads only when it is selected.
     if (url === null || tab.id !== state.selectedTabId) return;
-    if (tab.hasRendererTerminated) showError(tab, { type: 'rendererTerminated', url });
-    else createView(state, tab, url);
-    tab.hasRendererTerminated = true;
+    if (tab.hasRendererTerminated) {
+      showError(tab, { type: 'rendererTerminated', url });
+      tab.url = null;
+    } else {
+      tab.hasRendererTerminated = true;
+      createView(state, tab, url);
+    }
   }),
 };
 

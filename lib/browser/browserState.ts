@@ -58,11 +58,19 @@ export function showError(tab: Tab, error: PageError): void {
   tab.error = error;
 }
 
-export function removeView(state: BrowserState, tab: Tab): void {
+function removeView(state: BrowserState, tab: Tab): void {
   state.liveViews = state.liveViews.filter((view) => view.tabId !== tab.id);
   tab.viewState = 'empty';
   tab.canGoBack = false;
   tab.canGoForward = false;
+}
+
+/** Removes a view whose load produced no page. */
+export function removeFailedView(state: BrowserState, tab: Tab): void {
+  // If that load was of the last page itself, Back must not lead to it again.
+  const initialUrl = findTabView(state, tab.id)?.initialUrl;
+  if (tab.viewState === 'empty' && initialUrl === tab.url) tab.url = null;
+  removeView(state, tab);
 }
 
 /** Removes the view, and leaves the load of its page pending until `resumeTab`. */

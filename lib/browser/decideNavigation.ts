@@ -1,4 +1,4 @@
-import { isSameHost, parseWebUrl } from './webUrl';
+import { isSameHost, parseWebUrl, removeFragment } from './webUrl';
 import type { NetworkFailure } from './webView';
 
 /** An upgrade starts a new load, so the engine's own redirect limit does not end a chain of them. */
@@ -39,10 +39,6 @@ export function isUrlAllowed(url: URL, httpAllowedHosts: readonly string[]): boo
 
 function replaceScheme(url: string, scheme: 'http' | 'https'): string {
   return url.replace(/^https?/, scheme);
-}
-
-function removeFragment(url: string): string {
-  return url.replace(/#.*/, '');
 }
 
 function createError(type: NavigationError['type'], url: string): NavigationDecision {

@@ -30,6 +30,16 @@ describe('the HTTP warning', () => {
     expect(browser.getTab().error).toEqual(HTTP_WARNING);
   });
 
+  it('follows that failure even if the earlier page changed its history meanwhile', () => {
+    const view = browser.openPage('a.test');
+    browser.dispatch(submitAddress('old.test'));
+    view.emitEvent({ type: 'committed', url: 'https://a.test/#section' });
+
+    view.failLoad('connection');
+
+    expect(browser.getTab().error).toEqual(HTTP_WARNING);
+  });
+
   it('loads the page with the HTTP badge after "Continue once"', () => {
     browser.dispatch(submitAddress(HTTP_URL));
 
@@ -145,6 +155,16 @@ describe('"No connection"', () => {
 
     expect(browser.getInitialUrls()).toEqual(['https://a.test/next']);
   });
+
+  it('goes back to a blank tab if the earlier page fails too', () => {
+    browser.openPage('a.test').failLoad('offline', 'https://b.test/');
+    browser.dispatch(goBack());
+    browser.getView().failLoad('offline');
+
+    browser.dispatch(goBack());
+
+    expect(browser.getDisplay().content).toBe('blank');
+  });
 });
 
 describe('a renderer termination', () => {
@@ -181,6 +201,15 @@ describe('a renderer termination', () => {
     browser.dispatch(reloadPage());
 
     expect(browser.getInitialUrls()).toEqual([url]);
+  });
+
+  it('goes back from the error page to a blank tab', () => {
+    terminateRenderer();
+    terminateRenderer();
+
+    browser.dispatch(goBack());
+
+    expect(browser.getDisplay().content).toBe('blank');
   });
 
   it('reloads once more after the user opened another page', () => {

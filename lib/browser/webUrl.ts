@@ -32,3 +32,7 @@ export function isSameHost(firstUrl: string, secondUrl: string): boolean {
   const host = parseWebUrl(firstUrl)?.host;
   return host !== undefined && host === parseWebUrl(secondUrl)?.host;
 }
+
+export function removeFragment(url: string): string {
+  return url.replace(/#.*/, '');
+}
