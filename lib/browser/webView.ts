@@ -53,6 +53,8 @@ export type WebViewEvent =
   | { type: 'downloadRequested'; url: string; mimeType: string | null }
   /** The page is blocked until `respondToDialog` is called with `dialog.id`. */
   | { type: 'dialogRequested'; dialog: PageDialog }
+  /** The view cancelled an unanswered dialog as it was hidden. The dialog must not be shown again. */
+  | { type: 'dialogCancelled'; dialogId: string }
   /** `window.ReactNativeWebView.postMessage(data)`, from any frame of any origin: untrusted. */
   | { type: 'messageReceived'; data: string }
   /** The view is unusable, and must be replaced by a new one. */
