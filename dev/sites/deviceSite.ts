@@ -5,26 +5,26 @@ export const handleDeviceRequest = createSite({
     'Permissions',
     `<p>Answer: <output id="answer">none yet</output></p>
     <nav>
-      <button onclick="requestLocation()">Location</button>
-      <button onclick="requestMedia({ video: true })">Camera</button>
-      <button onclick="requestMedia({ audio: true })">Microphone</button>
-      <button onclick="Notification.requestPermission().then(showAnswer)">Notifications</button>
+      <button onclick="showAnswer(this, requestLocation())">Location</button>
+      <button onclick="showAnswer(this, requestMedia({ video: true }))">Camera</button>
+      <button onclick="showAnswer(this, requestMedia({ audio: true }))">Microphone</button>
+      <button onclick="showAnswer(this, Notification.requestPermission())">Notifications</button>
     </nav>
     ${renderLinks({ 'Audio and video': '/media', 'File upload': '/upload' })}
     <script>
-      function showAnswer(text) {
-        answer.value = text;
+      async function showAnswer(button, result) {
+        answer.value = button.textContent + ' ' + (await result);
       }
       function requestLocation() {
-        navigator.geolocation.getCurrentPosition(
-          () => showAnswer('granted'),
-          (error) => showAnswer(error.code === error.PERMISSION_DENIED ? 'denied' : 'failed'),
+        return new Promise((...callbacks) => navigator.geolocation.getCurrentPosition(...callbacks)).then(
+          () => 'granted',
+          (error) => (error.code === error.PERMISSION_DENIED ? 'denied' : 'failed'),
         );
       }
       function requestMedia(constraints) {
-        navigator.mediaDevices.getUserMedia(constraints).then(
-          () => showAnswer('granted'),
-          (error) => showAnswer(error.name === 'NotAllowedError' ? 'denied' : 'failed'),
+        return navigator.mediaDevices.getUserMedia(constraints).then(
+          () => 'granted',
+          (error) => (error.name === 'NotAllowedError' ? 'denied' : 'failed'),
         );
       }
     </script>`,
