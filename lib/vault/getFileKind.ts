@@ -1,6 +1,6 @@
 export type FileKind = 'pdf' | 'image' | 'text' | 'other';
 
-const IMAGE_TYPE_PATTERN = /^image\/(a?png|avif|bmp|gif|hei[cf]|jpe?g|webp)$/;
+const IMAGE_TYPE_PATTERN = /^image\/(a?png|avif|bmp|gif|hei[cf]|p?jpe?g|webp)$/;
 
 // HTML and SVG match, so they are shown as source and never rendered.
 const TEXT_TYPE_PATTERN =

@@ -1,11 +1,13 @@
 import { parseWebUrl } from '@/lib/browser/webUrl';
 
 import { sanitizeFileName, splitFileName, truncateFileName } from './fileNames/fileName';
-import { decodePercentEscapes, getHeaderFileName } from './fileNames/getHeaderFileName';
+import { getHeaderFileName } from './fileNames/getHeaderFileName';
+import { decodePercentEscapes } from './fileNames/headerEncodings';
 import { getExtensionForType, getTypeForFileName, parseMimeType } from './fileNames/mimeTypes';
 import { isPdfOrImage } from './getFileKind';
 
 const DEFAULT_STEM = 'download';
+const PATH_PARAMETERS_PATTERN = /;\w+=[^/]*$/;
 const SERVER_PAGE_PATTERN = /\.(action|as[hp]x|asp|cfm|cgi|do|html?|jsp|php\d?)$/i;
 
 function getLastPathSegment(path: string): string {
@@ -13,7 +15,8 @@ function getLastPathSegment(path: string): string {
 }
 
 function getUrlFileName(url: string, mimeType: string | null): string {
-  const name = getLastPathSegment(decodePercentEscapes(parseWebUrl(url)?.pathname ?? ''));
+  const path = parseWebUrl(url)?.pathname.replace(PATH_PARAMETERS_PATTERN, '') ?? '';
+  const name = getLastPathSegment(decodePercentEscapes(path));
   // The extension of a server page says nothing about the file that it sends.
   return getExtensionForType(mimeType) === '' ? name : name.replace(SERVER_PAGE_PATTERN, '');
 }

@@ -36,7 +36,8 @@ interface Interruption {
   sessionId: string;
   /** Null if the operation was cancelled. */
   failureNotice: FailureNotice | null;
-  timeoutNotice: TimeoutNotice;
+  /** Null if the user had not asked for the operation yet. */
+  timeoutNotice: TimeoutNotice | null;
 }
 
 /**
@@ -49,7 +50,7 @@ export function reportInterruption(interruption: Interruption): AppThunk<Promise
     const { session } = getState();
     if (session.id === interruption.sessionId) {
       if (interruption.failureNotice) dispatch(noticeShown(interruption.failureNotice));
-    } else if (session.trigger === 'timeout') {
+    } else if (session.trigger === 'timeout' && interruption.timeoutNotice) {
       dispatch(timeoutNoticeChanged(interruption.timeoutNotice));
       dispatch(showTimeoutNotice());
     }

@@ -29,7 +29,10 @@ export class FakeDownloadClient implements DownloadClient {
     const response = this.responses.get(url) ?? 'connection';
     if (typeof response === 'string' && response !== 'stalled') throw new NetworkError(response);
 
-    const closeConnection = () => void this.openConnections.delete(request);
+    const closeConnection = () => {
+      this.openConnections.delete(request);
+      signal.removeEventListener('abort', closeConnection);
+    };
     this.openConnections.add(request);
     signal.addEventListener('abort', closeConnection);
     if (response === 'stalled') return rejectOnAbort(signal);

@@ -2,6 +2,7 @@ import { decideNavigation, type Navigation } from '@/lib/browser/decideNavigatio
 import type { NetworkFailure } from '@/lib/browser/webView';
 import type { AppThunk } from '@/lib/store';
 
+import { decodeHeaderBytes } from '../fileNames/headerEncodings';
 import { throwIfAborted } from '../OperationRegistry';
 import { NetworkError, type DownloadResponse } from '../vaultServices';
 import { DownloadError } from './downloadError';
@@ -32,7 +33,8 @@ function applyHttpsPolicy(
   };
 }
 
-function getRedirectUrl({ headers: { location } }: DownloadResponse, baseUrl: string): string {
+function getRedirectUrl({ headers }: DownloadResponse, baseUrl: string): string {
+  const location = decodeHeaderBytes(headers.location ?? '');
   if (!location || !URL.canParse(location, baseUrl)) throw new DownloadError('downloadRefused');
   return new URL(location, baseUrl).href;
 }

@@ -63,10 +63,12 @@ export function runDownload(
         dispatch(httpHostAllowed(host));
         dispatch(promptChanged({ id, host, status: 'connecting' }));
       };
+      let isAccepted = false;
       try {
         const source = await openSource({ signal, confirmHttpHost });
         const { host, file } = source;
         await dispatch(waitForAcceptance({ id, host, status: 'ready', file }, signal));
+        isAccepted = true;
         const itemId = await dispatch(saveSource(id, source, signal));
         dispatch(noticeShown({ type: 'downloadSaved', itemId }));
         void dispatch(loadVault());
@@ -75,7 +77,7 @@ export function runDownload(
           reportInterruption({
             sessionId,
             failureNotice: signal.aborted ? null : { type: getDownloadFailure(error) },
-            timeoutNotice: { type: 'downloadTimedOut' },
+            timeoutNotice: isAccepted ? { type: 'downloadTimedOut' } : null,
           }),
         );
       }

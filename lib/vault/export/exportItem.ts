@@ -5,6 +5,7 @@ import { decryptItemToFile } from '../decryptItem';
 import { ignoreError } from '../ignoreError';
 import { loadReadableItem } from '../loadVault';
 import { throwIfAborted } from '../OperationRegistry';
+import { rethrowWriteError } from '../storage/freeSpace';
 import { getStorageFailure } from '../storage/storageError';
 import { reportInterruption } from '../timeoutNotice';
 import { chooseDestination } from './chooseDestination';
@@ -40,7 +41,7 @@ export function exportItem(itemId: string): AppThunk<Promise<void>> {
 
 /** Decrypts into the chosen destination. A failure deletes the incomplete copy. */
 export function finishExport(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { vault }) => {
+  return async (dispatch, getState, { fileStore, vault }) => {
     const { id: sessionId, isOwnerVerified } = getState().session;
     if (!isOwnerVerified || vault.pendingExport === null) return;
     const { itemId, destination } = vault.pendingExport;
@@ -52,8 +53,11 @@ export function finishExport(): AppThunk<Promise<void>> {
     await vault.operations.runOperation(OPERATION_ID, async (signal) => {
       try {
         const item = await dispatch(loadReadableItem(itemId));
+        // The destination can be on another volume, so the free space is not checked beforehand.
         const writer = await destination.openWriter();
-        await dispatch(decryptItemToFile({ item, signal, onProgress }, writer));
+        await dispatch(decryptItemToFile({ item, signal, onProgress }, writer)).catch(
+          (error: unknown) => rethrowWriteError(fileStore, error),
+        );
         throwIfAborted(signal);
         dispatch(noticeShown({ type: 'exportSaved' }));
       } catch (error) {

@@ -11,7 +11,7 @@ export const MAX_FILE_NAME_BYTES = 240;
 const ZERO_WIDTH_PATTERN = /[\u00ad\u200b\u2060\ufeff]/g;
 const RESERVED_PATTERN = /["*/:<>?\\|]/g;
 // An extension has a letter, so a version number or a date is not one.
-const EXTENSION_PATTERN = /\.\d?[a-z][a-z\d]{0,11}$/i;
+const EXTENSION_PATTERN = /(\.tar)?\.\d?[a-z][a-z\d]{0,11}$/i;
 
 /** `extension` includes its dot, and is empty if there is none. */
 export function splitFileName(fileName: string): { stem: string; extension: string } {

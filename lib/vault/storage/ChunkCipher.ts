@@ -5,7 +5,7 @@ import { StorageError } from './storageError';
 
 const NONCE_BYTES = 12;
 
-interface Chunk {
+export interface Chunk {
   data: Uint8Array;
   isFinal: boolean;
 }

@@ -10,6 +10,12 @@ async function requireFreeSpace(fileStore: FileStore, byteCount: number): Promis
   }
 }
 
+/** Rethrows a write's `error`, as `notEnoughSpace` if the disk is full: it has no common code. */
+export async function rethrowWriteError(fileStore: FileStore, error: unknown): Promise<never> {
+  if (!(error instanceof StorageError)) await requireFreeSpace(fileStore, 0);
+  throw error;
+}
+
 /** Rejects with `notEnoughSpace` if `byteCount` does not fit, or if the disk fills meanwhile. */
 export async function writeWithSpaceCheck(
   fileStore: FileStore,
@@ -17,11 +23,5 @@ export async function writeWithSpaceCheck(
   writeFile: () => Promise<void>,
 ): Promise<void> {
   await requireFreeSpace(fileStore, byteCount);
-  try {
-    await writeFile();
-  } catch (error) {
-    // The platforms share no error code for a full disk.
-    await requireFreeSpace(fileStore, 0);
-    throw error;
-  }
+  await writeFile().catch((error: unknown) => rethrowWriteError(fileStore, error));
 }

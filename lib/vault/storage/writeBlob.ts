@@ -8,7 +8,7 @@ import {
   type BlobMetadata,
   type BlobServices,
 } from './blobFormat';
-import { ChunkCipher } from './ChunkCipher';
+import { ChunkCipher, type Chunk } from './ChunkCipher';
 import { writeWithSpaceCheck } from './freeSpace';
 import { throwKeyStoreError } from './storageError';
 import { getPartialFileName } from './vaultFileNames';
@@ -29,11 +29,11 @@ async function createCipher({ crypto, keyStore }: BlobServices): Promise<ChunkCi
 }
 
 async function encryptSource(source: BlobSource, cipher: ChunkCipher, writer: FileWriter) {
-  const appendChunk = async (data: Uint8Array, { isFinal } = { isFinal: false }) =>
-    writer.appendBytes(await cipher.encryptNextChunk({ data, isFinal }));
+  const appendChunk = async (chunk: Chunk) =>
+    writer.appendBytes(await cipher.encryptNextChunk(chunk));
 
   await writer.appendBytes(cipher.headerBytes);
-  await appendChunk(encodeMetadata(source.metadata));
+  await appendChunk({ data: encodeMetadata(source.metadata), isFinal: false });
 
   const buffer = new Uint8Array(CHUNK_BYTES);
   let bufferedBytes = 0;
@@ -44,12 +44,12 @@ async function encryptSource(source: BlobSource, cipher: ChunkCipher, writer: Fi
       bufferedBytes += slice.length;
       offset += slice.length;
       if (bufferedBytes === CHUNK_BYTES) {
-        await appendChunk(buffer);
+        await appendChunk({ data: buffer, isFinal: false });
         bufferedBytes = 0;
       }
     }
   }
-  await appendChunk(buffer.slice(0, bufferedBytes), { isFinal: true });
+  await appendChunk({ data: buffer.slice(0, bufferedBytes), isFinal: true });
 }
 
 /** Encrypts `source` as it streams. `fileName` exists only if the blob is complete. */
