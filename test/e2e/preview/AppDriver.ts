@@ -39,7 +39,7 @@ export class AppDriver {
   }
 
   getAddressField(): Locator {
-    return this.page.getByRole('textbox', { name: this.messages.browser.address });
+    return this.page.getByRole('searchbox', { name: this.messages.browser.address });
   }
 
   getWebView(): Locator {

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 
@@ -14,6 +15,9 @@ export async function buildPreview(outputDirectory = PREVIEW_DIRECTORY): Promise
     'web',
     '--output-dir',
     path.resolve(outputDirectory),
+    // On 2 cores, Metro's default is one worker.
+    '--max-workers',
+    String(availableParallelism()),
   ]);
   const [output, [exitCode]] = await Promise.all([text(bundler.stdout), once(bundler, 'exit')]);
   if (exitCode !== 0) throw new Error(`expo export exited with code ${exitCode}:\n${output}`);
