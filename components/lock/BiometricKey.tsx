@@ -1,3 +1,4 @@
+import type { ParseKeys } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -9,7 +10,7 @@ import { BIOMETRIC_ICONS } from './biometricIcons';
 
 interface BiometricKeyProps {
   isDisabled: boolean;
-  onError: (errorText: string) => void;
+  onError: (errorKey: ParseKeys) => void;
 }
 
 /** The prompt opens on a tap alone: Face ID would otherwise unlock for an owner who looks on. */
@@ -21,8 +22,8 @@ export function BiometricKey({ isDisabled, onError }: BiometricKeyProps) {
 
   const handlePress = async () => {
     const result = await dispatch(verifyBiometrics(t('biometrics.prompt')));
-    if (result === 'failed') onError(t('biometrics.failed'));
-    if (result === 'invalidated') onError(t(`biometrics.${biometricType}.changed`));
+    if (result === 'failed') onError('biometrics.failed');
+    if (result === 'invalidated') onError(`biometrics.${biometricType}.changed`);
   };
 
   return (

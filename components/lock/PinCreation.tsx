@@ -1,3 +1,4 @@
+import type { ParseKeys } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -24,23 +25,23 @@ export function PinCreation({ title, firstStep, stepCount, onSubmit }: PinCreati
   const { t } = useTranslation();
   const [firstEntry, setFirstEntry] = useState<string | null>(null);
   const [digits, setDigits] = useState('');
-  const [errorText, setErrorText] = useState<string>();
+  const [errorKey, setErrorKey] = useState<ParseKeys>();
   const [isSaving, setIsSaving] = useState(false);
   const isConfirming = firstEntry !== null;
   const stepTitle = isConfirming ? t('pin.confirm') : title;
 
-  function restartEntry(reasonText?: string) {
+  function restartEntry(reasonKey?: ParseKeys) {
     setFirstEntry(null);
     setDigits('');
-    setErrorText(reasonText);
+    setErrorKey(reasonKey);
     setIsSaving(false);
   }
 
   function changeDigits(newDigits: string) {
     if (isSaving) return;
-    if (newDigits.length > MAX_PIN_LENGTH) return setErrorText(t('pin.tooLong'));
+    if (newDigits.length > MAX_PIN_LENGTH) return setErrorKey('pin.tooLong');
     setDigits(newDigits);
-    setErrorText(undefined);
+    setErrorKey(undefined);
   }
 
   function handleContinue() {
@@ -48,10 +49,10 @@ export function PinCreation({ title, firstStep, stepCount, onSubmit }: PinCreati
       setFirstEntry(digits);
       changeDigits('');
     } else if (digits !== firstEntry) {
-      restartEntry(t('pin.mismatch'));
+      restartEntry('pin.mismatch');
     } else {
       setIsSaving(true);
-      onSubmit(digits).catch(() => restartEntry(t('pin.notSaved')));
+      onSubmit(digits).catch(() => restartEntry('pin.notSaved'));
     }
   }
 
@@ -68,7 +69,7 @@ export function PinCreation({ title, firstStep, stepCount, onSubmit }: PinCreati
           description={isConfirming ? t('pin.confirmText') : t('pin.createText')}
         />
       }
-      dots={<PinDots digitCount={digits.length} errorText={errorText} />}
+      dots={<PinDots digitCount={digits.length} errorText={errorKey && t(errorKey)} />}
       keypad={
         <PinKeypad
           onDigit={(digit) => changeDigits(digits + digit)}

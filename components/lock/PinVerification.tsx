@@ -1,3 +1,4 @@
+import type { ParseKeys } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -29,26 +30,26 @@ export function PinVerification({
   const dispatch = useAppDispatch();
   const { pinLength, lockoutUntil } = useAppSelector((state) => state.lock);
   const [digits, setDigits] = useState('');
-  const [errorText, setErrorText] = useState<string>();
+  const [errorKey, setErrorKey] = useState<ParseKeys>();
   const isChecking = digits.length === pinLength;
   const isLockedOut = lockoutUntil !== null;
   useBackgroundHandler(() => setDigits(''));
 
   // The countdown replaces the error, which must not return when the countdown ends.
-  if (isLockedOut && errorText !== undefined) setErrorText(undefined);
+  if (isLockedOut && errorKey !== undefined) setErrorKey(undefined);
 
   async function handleDigit(digit: string) {
     if (isChecking) return;
     const pin = digits + digit;
     setDigits(pin);
-    setErrorText(undefined);
+    setErrorKey(undefined);
     if (pin.length < pinLength) return;
 
     const result = await dispatch(verifyPin(pin));
     setDigits('');
     if (result === 'correct') onCorrectPin?.();
-    if (result === 'wrong') setErrorText(t('pin.wrong'));
-    if (result === 'storageError') setErrorText(t('pin.notChecked'));
+    if (result === 'wrong') setErrorKey('pin.wrong');
+    if (result === 'storageError') setErrorKey('pin.notChecked');
   }
 
   function handleDelete() {
@@ -64,14 +65,16 @@ export function PinVerification({
           <PinHeader {...headerProps} />
         )
       }
-      dots={!isLockedOut && <PinDots digitCount={digits.length} errorText={errorText} />}
+      dots={
+        !isLockedOut && <PinDots digitCount={digits.length} errorText={errorKey && t(errorKey)} />
+      }
       keypad={
         <PinKeypad
           isDisabled={isLockedOut}
           onDigit={handleDigit}
           onDelete={handleDelete}
           biometricKey={
-            acceptsBiometrics && <BiometricKey isDisabled={isLockedOut} onError={setErrorText} />
+            acceptsBiometrics && <BiometricKey isDisabled={isLockedOut} onError={setErrorKey} />
           }
         />
       }

@@ -1,3 +1,4 @@
+import type { ParseKeys } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,18 +17,18 @@ export function RenameSheet({ itemId, currentName, onDismiss }: RenameSheetProps
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [name, setName] = useState(currentName);
-  const [errorText, setErrorText] = useState<string>();
+  const [errorKey, setErrorKey] = useState<ParseKeys>();
 
   function handleNameChange(newName: string) {
     setName(newName);
-    setErrorText(undefined);
+    setErrorKey(undefined);
   }
 
   async function handleSave() {
     const result = await dispatch(renameItem(itemId, name));
     if (result === 'renamed') onDismiss();
-    else if (result === 'nameEmpty' || result === 'nameTooLong') setErrorText(t(`vault.${result}`));
-    else setErrorText(t(`notice.${result}`));
+    else if (result === 'nameEmpty' || result === 'nameTooLong') setErrorKey(`vault.${result}`);
+    else setErrorKey(`notice.${result}`);
   }
 
   return (
@@ -43,7 +44,7 @@ export function RenameSheet({ itemId, currentName, onDismiss }: RenameSheetProps
         selectTextOnFocus
         label={t('vault.fileName')}
         value={name}
-        errorText={errorText}
+        errorText={errorKey && t(errorKey)}
         enterKeyHint="done"
         onChangeText={handleNameChange}
         onSubmitEditing={handleSave}
