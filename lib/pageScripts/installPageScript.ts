@@ -1,3 +1,4 @@
+import { restoreListenersAfterDocumentOpen } from './common/listeners';
 import { disableTouchCallout } from './disableTouchCallout';
 import { interceptDownloads } from './downloads/interceptDownloads';
 import { protectFields } from './fields/protectFields';
@@ -19,4 +20,5 @@ export function installPageScript({ allowAutofill }: PageScriptOptions): void {
   denyPermissions();
   interceptDownloads();
   disableTouchCallout();
+  restoreListenersAfterDocumentOpen();
 }

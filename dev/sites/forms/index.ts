@@ -1,8 +1,10 @@
-import { buildSync } from 'esbuild';
 import type { IncomingMessage, ServerResponse } from 'node:http';
-import path from 'node:path';
+
+import { bundleScript } from '@/scripts/generate/bundleScript';
 
 import { FORM_PAGES, type FormPage } from './pages';
+
+const REACT_FORM_PATH = 'dev/sites/forms/reactForm.jsx';
 
 const INDEX_PAGE: FormPage = {
   title: 'Forms',
@@ -11,17 +13,6 @@ const INDEX_PAGE: FormPage = {
       .map(([pathname, { title }]) => `<p><a href="${pathname}">${title}</a></p>`)
       .join(''),
 };
-
-function bundleReactForm(): string {
-  const { outputFiles } = buildSync({
-    entryPoints: [path.join(__dirname, 'reactForm.jsx')],
-    bundle: true,
-    jsx: 'automatic',
-    minify: true,
-    write: false,
-  });
-  return outputFiles.map((file) => file.text).join('');
-}
 
 function renderPage({ title, renderBody }: FormPage, host: string): string {
   const otherHostname = host.startsWith('frames.test') ? 'forms.test' : 'frames.test';
@@ -42,8 +33,13 @@ export function handleFormsRequest(request: IncomingMessage, response: ServerRes
   const writeHead = (mimeType: string) =>
     response.writeHead(200, { 'content-type': `${mimeType}; charset=utf-8` });
 
-  if (page) writeHead('text/html').end(renderPage(page, request.headers.host ?? ''));
-  else if (pathname === '/submit') request.pipe(writeHead('text/plain'));
-  else if (pathname === '/reactForm.js') writeHead('text/javascript').end(bundleReactForm());
-  else response.writeHead(404).end();
+  if (page) {
+    writeHead('text/html').end(renderPage(page, request.headers.host ?? ''));
+  } else if (pathname === '/submit') {
+    request.pipe(writeHead('text/plain'));
+  } else if (pathname === '/reactForm.js') {
+    writeHead('text/javascript').end(bundleScript(REACT_FORM_PATH));
+  } else {
+    response.writeHead(404).end();
+  }
 }

@@ -1,14 +1,22 @@
 import { wrapMethod } from './wrapMethod';
 
-/** Adds a capture listener, which runs before the page's listeners and survives `document.open`. */
+const listenerRegistrations: (() => void)[] = [];
+
+/** Adds a capture listener, which runs before the page's listeners. */
 export function addWindowListener<Type extends keyof WindowEventMap>(
   type: Type,
   listener: (event: WindowEventMap[Type]) => void,
 ): void {
-  const addListener = () => window.addEventListener(type, listener, true);
-  addListener();
-  // document.open erases the window's listeners and the document's children, but no observer.
-  new MutationObserver(addListener).observe(document, { childList: true });
+  const registerListener = () => window.addEventListener(type, listener, true);
+  registerListener();
+  listenerRegistrations.push(registerListener);
+}
+
+/** `document.open` erases the window's listeners and the document's children, but no observer. */
+export function restoreListenersAfterDocumentOpen(): void {
+  new MutationObserver(() => {
+    for (const registerListener of listenerRegistrations) registerListener();
+  }).observe(document, { childList: true });
 }
 
 /** Calls `listener` for each shadow root that a script attaches, closed ones included. */

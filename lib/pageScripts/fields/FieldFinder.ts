@@ -1,77 +1,68 @@
-import { isElement } from '../common/nodeTypes';
-
-const FIELD_SELECTOR = 'input, textarea, select, form, [contenteditable]';
-const DESIGN_MODE_FIELD_SELECTOR = `${FIELD_SELECTOR}, html, body`;
+import {
+  type FieldCallback,
+  scanDescendants,
+  scanRecords,
+  scanToDocumentEnd,
+} from './scanForFields';
 
 const OBSERVER_OPTIONS = { subtree: true, childList: true, attributeFilter: ['contenteditable'] };
 
 /** Reading one mutation record costs about as much as a selector query over this many elements. */
 const ELEMENTS_PER_RECORD = 20;
+const MAX_SMALL_BATCH_SIZE = 100;
 
 /** Reports the fields of the document and its shadow roots, some more than once. */
 export class FieldFinder {
-  private readonly documentObserver = new MutationObserver((records) =>
-    this.scanDocumentRecords(records),
-  );
+  private readonly documentObserver = new MutationObserver((records) => this.scanBatch(records));
   private readonly shadowRootObserver = new MutationObserver((records) =>
-    this.scanRecords(records),
+    scanRecords(records, this.onField),
   );
   private readonly knownShadowRoots = new WeakSet<ShadowRoot>();
-  private elementCountAtLastScan = 0;
+  /** Estimates the document's size. Counting its elements would be another scan. */
+  private totalRecordCount = 0;
+  private hasUnreadRecords = false;
 
-  constructor(private readonly onField: (field: Element) => void) {
+  constructor(private readonly onField: FieldCallback) {
     this.documentObserver.observe(document, OBSERVER_OPTIONS);
-    this.scanDocument();
+    if (document.body) this.scanDocument();
   }
 
   scanDocument(): void {
-    this.scanDescendants(document);
-    this.elementCountAtLastScan = document.getElementsByTagName('*').length;
+    this.hasUnreadRecords = false;
+    scanDescendants(document, this.onField);
   }
 
-  /** Handles the mutations that the observers have not been told of yet. */
-  scanPendingRecords(): void {
-    this.scanDocumentRecords(this.documentObserver.takeRecords());
-    this.scanRecords(this.shadowRootObserver.takeRecords());
+  /** Reports every field that has not been reported yet. */
+  scanPendingChanges(): void {
+    this.scanBatch(this.documentObserver.takeRecords());
+    if (this.hasUnreadRecords) this.scanDocument();
+    scanRecords(this.shadowRootObserver.takeRecords(), this.onField);
   }
 
   addShadowRoot(root: ShadowRoot): void {
     if (this.knownShadowRoots.has(root)) return;
     this.knownShadowRoots.add(root);
     this.shadowRootObserver.observe(root, OBSERVER_OPTIONS);
-    this.scanDescendants(root);
+    scanDescendants(root, this.onField);
     for (const element of root.querySelectorAll('*')) {
       if (element.shadowRoot) this.addShadowRoot(element.shadowRoot);
     }
   }
 
-  // The parser makes one record for each node, so a load is cheaper to scan as a whole. A small
-  // change to a large document is cheaper record by record.
-  private scanDocumentRecords(records: MutationRecord[]): void {
-    if (records.length * ELEMENTS_PER_RECORD > this.elementCountAtLastScan) this.scanDocument();
-    else this.scanRecords(records);
-  }
+  private scanBatch(records: MutationRecord[]): void {
+    this.totalRecordCount += records.length;
+    const isLargeBatch = records.length > MAX_SMALL_BATCH_SIZE;
+    const firstNode = records[0]?.addedNodes[0];
 
-  private scanRecords(records: MutationRecord[]): void {
-    // A field named "contains" or "matches" hides that method of its form.
-    const { contains, matches } = Element.prototype;
-    let lastScannedElement: Element | undefined;
-    for (const record of records) {
-      for (const node of record.type === 'attributes' ? [record.target] : record.addedNodes) {
-        if (!isElement(node)) continue;
-        if (lastScannedElement && contains.call(lastScannedElement, node)) continue;
-        lastScannedElement = node;
-        if (matches.call(node, getFieldSelector())) this.onField(node);
-        this.scanDescendants(node);
-      }
+    if (isLargeBatch && document.readyState === 'loading' && firstNode?.isConnected) {
+      // The parser makes one record for each node, and only appends. A script's batch can also
+      // reach earlier nodes, so the whole document is scanned once before the focus moves.
+      scanToDocumentEnd(firstNode, this.onField);
+      this.hasUnreadRecords = true;
+    } else if (isLargeBatch && records.length * ELEMENTS_PER_RECORD > this.totalRecordCount) {
+      this.scanDocument();
+    } else {
+      scanRecords(records, this.onField);
     }
   }
-
-  private scanDescendants(parent: ParentNode): void {
-    parent.querySelectorAll(getFieldSelector()).forEach(this.onField);
-  }
-}
-
-function getFieldSelector(): string {
-  return document.designMode === 'on' ? DESIGN_MODE_FIELD_SELECTOR : FIELD_SELECTOR;
 }

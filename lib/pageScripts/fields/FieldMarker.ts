@@ -21,12 +21,13 @@ export class FieldMarker {
     this.observerOptions = { attributeFilter: Object.keys(attributes) };
   }
 
-  markField(field: Element): void {
+  markField(field: Element & { form?: HTMLFormElement | null }): void {
     if (this.knownFields.has(field)) return;
     this.knownFields.add(field);
     this.setAttributes(field);
     // Observing after the write keeps it out of the records.
     this.observer.observe(field, this.observerOptions);
+    if (field.form?.localName === 'form') this.markField(field.form);
   }
 
   restoreBeforeFocus(): void {

@@ -44,7 +44,7 @@ export function protectFields({ allowAutofill }: { allowAutofill: boolean }): vo
       const root = isElement(target) ? target.shadowRoot : target;
       if (root && isShadowRoot(root)) finder.addShadowRoot(root);
     }
-    finder.scanPendingRecords();
+    finder.scanPendingChanges();
     marker.restoreBeforeFocus();
   });
 }
