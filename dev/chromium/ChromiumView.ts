@@ -14,6 +14,7 @@ import type { ViewHost } from './viewHost';
 export class ChromiumView {
   private readonly dialogs: PageDialogs;
   private readonly enqueueKeyInput = createTaskQueue();
+  private isVisible = false;
 
   static async attachToPage(page: Page, pageScript: string, host: ViewHost) {
     const cdp = await page.context().newCDPSession(page);
@@ -43,10 +44,12 @@ export class ChromiumView {
       if (userGesture) host.emitEvent({ type: 'windowRequested', url });
     });
     cdp.on('Page.screencastFrame', ({ data, sessionId }) => {
-      host
-        .drawFrame(data)
-        .then(() => cdp.send('Page.screencastFrameAck', { sessionId }))
-        .catch(reportEngineError);
+      host.drawFrame(data);
+      cdp.send('Page.screencastFrameAck', { sessionId }).catch(reportEngineError);
+    });
+    // Chromium refuses to start a screencast while a navigation is committing.
+    cdp.on('Page.domContentEventFired', () => {
+      if (this.isVisible) this.showPage().catch(reportEngineError);
     });
   }
 
@@ -71,6 +74,7 @@ export class ChromiumView {
       case 'setSize':
         return this.page.setViewportSize(command.size);
       case 'setVisible':
+        this.isVisible = command.isVisible;
         return command.isVisible ? this.showPage() : this.hidePage();
       case 'sendInput':
         return this.sendInput(command.input);
@@ -83,8 +87,9 @@ export class ChromiumView {
     if (entry) await this.cdp.send('Page.navigateToHistoryEntry', { entryId: entry.id });
   }
 
-  private showPage() {
-    return this.cdp.send('Page.startScreencast', { format: 'jpeg', quality: 90 });
+  private async showPage() {
+    await this.cdp.send('Page.stopScreencast');
+    await this.cdp.send('Page.startScreencast', { format: 'jpeg', quality: 90 });
   }
 
   private async hidePage() {

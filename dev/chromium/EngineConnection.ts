@@ -84,7 +84,7 @@ export class EngineConnection {
         emitEvent: (event) => void this.preview.emitViewEvent.asEvent(viewId, event),
         requestNavigation: (request) => this.preview.requestNavigation(viewId, request),
         isHttpAllowed: (host) => this.httpAllowedHosts.includes(host),
-        drawFrame: (jpegBase64) => this.preview.drawFrame(viewId, jpegBase64),
+        drawFrame: (jpegBase64) => void this.preview.drawFrame.asEvent(viewId, jpegBase64),
         copyText: this.preview.copyText.asEvent,
         chooseFiles: this.preview.chooseFiles,
       }),

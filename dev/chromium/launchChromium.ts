@@ -12,8 +12,32 @@ const MACOS_PATHS = [
 
 const WINDOWS_DIRECTORY_VARIABLES = ['PROGRAMFILES', 'PROGRAMFILES(X86)', 'LOCALAPPDATA'];
 
+// Chromium reads only the last --disable-features, so this list replaces Playwright's.
+const DISABLED_FEATURES = [
+  // These send requests of their own.
+  'AimEnabled',
+  'AutofillServerCommunication',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // The HTTPS policy is the app's.
+  'HttpsUpgrades',
+  'HttpsFirstBalancedModeAutoEnable',
+  // Playwright depends on these being off.
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+  // These start up to three unused renderers for each context.
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
 /** Chromium makes no request of its own with these. */
 export const NO_TRAFFIC_ARGUMENTS = [
+  `--disable-features=${DISABLED_FEATURES.join(',')}`,
   '--disable-background-networking',
   '--disable-component-update',
   '--disable-sync',

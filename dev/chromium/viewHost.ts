@@ -7,7 +7,7 @@ export interface ViewHost {
   emitEvent(event: WebViewEvent): void;
   requestNavigation(request: NavigationRequest): Promise<boolean>;
   isHttpAllowed(host: string): boolean;
-  drawFrame(jpegBase64: string): Promise<void>;
+  drawFrame(jpegBase64: string): void;
   copyText(text: string): void;
   chooseFiles(isMultiple: boolean): Promise<UploadedFile[]>;
 }
