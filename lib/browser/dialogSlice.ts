@@ -32,6 +32,10 @@ export const dialogSlice = createSlice({
       dialogs.queue.shift();
       dialogs.answeredCount += 1;
     },
+    dialogCancelled(state, { payload }: ViewAction<{ dialogId: string }>) {
+      const dialogs = state[payload.viewKey];
+      if (dialogs) dialogs.queue = dialogs.queue.filter(({ id }) => id !== payload.dialogId);
+    },
     dialogsSilenced(state, { payload }: ViewAction) {
       const dialogs = state[payload.viewKey];
       if (dialogs) dialogs.isSilenced = true;

@@ -107,10 +107,15 @@ export function handleWebViewEvent(viewKey: string, event: WebViewEvent): AppThu
       case 'dialogRequested':
         dispatch(queueDialog(view, tab, event.dialog));
         break;
+      case 'dialogCancelled':
+        dispatch(dialogActions.dialogCancelled({ viewKey, dialogId: event.dialogId }));
+        break;
       case 'messageReceived':
         if (tab.url === null) break;
         void dispatch(handlePageMessage({ tabId, pageUrl: tab.url, data: event.data }));
         break;
+      default:
+        event satisfies never;
     }
   };
 }

@@ -1,7 +1,10 @@
+import { wipeSession } from '@/lib/session/wipeSession';
 import { saveSettings } from '@/lib/settings/updateSettings';
 import type { FakeWebView } from '@/test/fakes/FakeWebView';
+import { launchUnlockedApp } from '@/test/launchApp';
 import { launchBrowser, type TestBrowser } from '@/test/launchBrowser';
 
+import { dialogActions } from './dialogSlice';
 import { reloadPage, submitAddress } from './navigationCommands';
 import { answerDialog, MAX_QUEUED_DIALOG_COUNT, silenceDialogs } from './pageDialogs';
 import { selectCanSilenceDialogs, selectPageDialog } from './selectors';
@@ -62,6 +65,30 @@ describe('a dialog', () => {
 
     browser.dispatch(switchToTab(tabId));
     expect(getDialog()?.type).toBe('confirm');
+  });
+
+  it('leaves the state at a wipe, before its view unmounts', async () => {
+    const { store } = await launchUnlockedApp();
+    store.dispatch(
+      dialogActions.dialogQueued({
+        viewKey: 'view',
+        dialog: { id: 'dialog', type: 'alert', host: 'a.test', message: '', defaultValue: '' },
+      }),
+    );
+
+    await store.dispatch(wipeSession('manual'));
+
+    expect(JSON.stringify(store.getState())).not.toContain('a.test');
+  });
+
+  it('is withdrawn when its view cancels it', () => {
+    view.requestDialog({ id: 'signIn', type: 'httpAuth' });
+    view.requestDialog({ id: 'alert' });
+
+    view.emitEvent({ type: 'dialogCancelled', dialogId: 'alert' });
+    browser.dispatch(answerDialog('signIn', ACCEPTED));
+
+    expect(getDialog()).toBeNull();
   });
 
   it('is answered once by a double tap, which leaves the next one open', () => {
