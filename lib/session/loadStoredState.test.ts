@@ -1,7 +1,18 @@
 import { LOCK_KEY } from '@/lib/lock/lockRecord';
+import { createFirstPin } from '@/lib/lock/setPin';
 import { SETTINGS_KEY } from '@/lib/settings/settingsRecord';
-import { launchApp, launchUnlockedApp, relaunchApp, type TestApp } from '@/test/launchApp';
-import { saveFile } from '@/test/vault/vaultActions';
+import { deleteAllItems } from '@/lib/vault/deleteItems';
+import { createFakeServices } from '@/test/fakes/createFakeServices';
+import {
+  flushPromises,
+  launchApp,
+  launchUnlockedApp,
+  OWNER_PIN,
+  relaunchApp,
+  type TestApp,
+} from '@/test/launchApp';
+import { pauseMethod } from '@/test/pauseMethod';
+import { saveFile, unlockApp } from '@/test/vault/vaultActions';
 
 import { loadStoredState } from './loadStoredState';
 
@@ -26,6 +37,36 @@ it('asks for the PIN if the settings are gone but the vault has a file', async (
   expect(await getStatusAfterRelaunch(app)).toBe('ready');
 });
 
+it('still asks for the PIN if the settings were gone and the vault is then emptied', async () => {
+  const firstApp = await launchUnlockedApp();
+  await saveFile(firstApp, 'notes.txt');
+  firstApp.services.settingsStorage.items.clear();
+  const app = await relaunchApp(firstApp);
+  await unlockApp(app);
+  await app.store.dispatch(deleteAllItems());
+  expect(await getStatusAfterRelaunch(app)).toBe('ready');
+});
+
+it('keeps a new PIN if a second Retry finishes after first run', async () => {
+  const services = createFakeServices();
+  jest.spyOn(services.lockStorage, 'getItem').mockRejectedValueOnce(new Error('Injected failure'));
+  const app = await launchApp(services);
+  const firstRetry = app.store.dispatch(loadStoredState());
+  const resumeFirstRemoval = pauseMethod(services.lockStorage, 'removeItem');
+  await flushPromises();
+  const resumeSecondRemoval = pauseMethod(services.lockStorage, 'removeItem');
+  const secondRetry = app.store.dispatch(loadStoredState());
+  await flushPromises();
+
+  resumeFirstRemoval();
+  await firstRetry;
+  await app.store.dispatch(createFirstPin(OWNER_PIN));
+  resumeSecondRemoval();
+  await secondRetry;
+
+  expect(await getStatusAfterRelaunch(app)).toBe('ready');
+});
+
 it.each(['', '{', 'null', '[]', '{}', '{"onboarded":"no"}', '{"onboarded":0}'])(
   'asks for the PIN if the settings are %j',
   async (text) => {
@@ -40,6 +81,21 @@ it('refuses first run if the PIN record is missing and the vault has a file', as
   await saveFile(app, 'notes.txt');
   app.services.lockStorage.items.clear();
   expect(await getStatusAfterRelaunch(app)).toBe('pinMissing');
+});
+
+it('keeps the vault key if the PIN record is missing and the vault has a file', async () => {
+  const app = await launchUnlockedApp();
+  await saveFile(app, 'notes.txt');
+  app.services.lockStorage.items.clear();
+  await relaunchApp(app);
+  expect(await app.services.keyStore.getKeyId()).not.toBeNull();
+});
+
+it('starts first run if a damaged PIN record is all that an earlier install left', async () => {
+  const services = createFakeServices();
+  services.lockStorage.items.set(LOCK_KEY, '{');
+  const { store } = await launchApp(services);
+  expect(store.getState().launch.status).toBe('firstRun');
 });
 
 it('refuses first run if the PIN record is damaged', async () => {

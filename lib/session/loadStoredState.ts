@@ -2,7 +2,7 @@ import { refreshBiometricType } from '@/lib/lock/biometricUnlock';
 import { refreshLockout } from '@/lib/lock/lockout';
 import { LOCK_KEY, readLockRecord } from '@/lib/lock/lockRecord';
 import type { Services } from '@/lib/services';
-import { readSettings } from '@/lib/settings/settingsRecord';
+import { readSettings, writeSettings } from '@/lib/settings/settingsRecord';
 import { settingsChanged } from '@/lib/settings/settingsSlice';
 import type { AppThunk } from '@/lib/store';
 import { hasVaultBlobs } from '@/lib/vault/hasVaultBlobs';
@@ -29,21 +29,39 @@ async function deleteEarlierSecrets({ biometrics, keyStore, lockStorage }: Servi
   ]);
 }
 
+function prepareLaunch(): AppThunk<Promise<LaunchStatus>> {
+  return async (dispatch, _getState, services) => {
+    const settings = await readSettings(services.settingsStorage);
+    dispatch(settingsChanged(settings));
+    const [status] = await Promise.all([
+      resolveLaunchStatus(services, settings.onboarded),
+      dispatch(refreshBiometricType()),
+    ]);
+    if (status === 'firstRun') await deleteEarlierSecrets(services);
+    if (status !== 'ready') return status;
+
+    await dispatch(refreshLockout());
+    // The settings were lost. Without onboarded, emptying the vault would lead to first run.
+    if (!settings.onboarded) {
+      const repairedSettings = { ...settings, onboarded: true };
+      await writeSettings(services.settingsStorage, repairedSettings);
+      dispatch(settingsChanged(repairedSettings));
+    }
+    return status;
+  };
+}
+
 /** Reads the settings and the lock state, and selects the first screen. */
 export function loadStoredState(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, services) => {
-    try {
-      const settings = await readSettings(services.settingsStorage);
-      dispatch(settingsChanged(settings));
-      const [status] = await Promise.all([
-        resolveLaunchStatus(services, settings.onboarded),
-        dispatch(refreshBiometricType()),
-      ]);
-      if (status === 'ready') await dispatch(refreshLockout());
-      if (status === 'firstRun') await deleteEarlierSecrets(services);
-      dispatch(launchStatusChanged(status));
-    } catch {
-      dispatch(launchStatusChanged('storageError'));
-    }
-  };
+  return (dispatch, getState, { enqueueSettingsTask }) =>
+    enqueueSettingsTask(async () => {
+      // A repeated Retry must not delete the secrets or replace the settings of a running app.
+      const { status } = getState().launch;
+      if (status === 'firstRun' || status === 'ready') return;
+      try {
+        dispatch(launchStatusChanged(await dispatch(prepareLaunch())));
+      } catch {
+        dispatch(launchStatusChanged('storageError'));
+      }
+    });
 }
