@@ -1,7 +1,8 @@
 import { wipeSession } from '@/lib/session/wipeSession';
 import { flushPromises, launchUnlockedApp, relaunchApp, type TestApp } from '@/test/launchApp';
+import { pauseMethod } from '@/test/pauseMethod';
 import { createContent, damageFile, getSha256, pauseCalls } from '@/test/vault/storageFixtures';
-import { listItems, saveFile } from '@/test/vault/vaultActions';
+import { listItems, saveFile, unlockApp } from '@/test/vault/vaultActions';
 
 import { CHUNK_BYTES } from '../storage/blobFormat';
 import { getBlobFileName } from '../storage/vaultFileNames';
@@ -81,6 +82,20 @@ describe('the temporary file', () => {
     await triggerEvent();
 
     expect(app.services.fileStore.temporaryFiles.size).toBe(0);
+  });
+
+  it('is not deleted by a wipe that started before the viewer opened', async () => {
+    const itemId = await saveFile(app, 'a.pdf');
+    const resumeClearAll = pauseMethod(app.services.webDataStore, 'clearAll');
+    const wipe = app.store.dispatch(wipeSession('manual'));
+    await unlockApp(app);
+    const viewer = openItem(itemId);
+    await flushPromises();
+
+    resumeClearAll();
+    await Promise.all([wipe, viewer]);
+
+    expect(app.services.fileStore.temporaryFiles.size).toBe(1);
   });
 
   describe.each(['createTemporaryFile', 'appendBytes', 'close'])('during %s', (method) => {

@@ -28,8 +28,12 @@ function decryptText(decryption: Decryption): AppThunk<Promise<ViewerState>> {
 
 /** Returns the URI of the file, which `closeViewer` deletes. */
 function decryptToTemporaryFile(decryption: Decryption): AppThunk<Promise<string>> {
-  return async (dispatch, _getState, { crypto, fileStore, vault }) => {
+  return async (dispatch, _getState, { crypto, enqueueWipe, fileStore, vault }) => {
     const { item, signal } = decryption;
+    // A running wipe would delete the file. One that aborted signal waits for this operation.
+    throwIfAborted(signal);
+    await enqueueWipe(() => Promise.resolve());
+
     const fileName = createRandomId(crypto) + getExtensionForType(item.mimeType);
     try {
       await writeWithSpaceCheck(fileStore, item.sizeBytes, async () =>
