@@ -49,6 +49,14 @@ describe('the HTTP warning', () => {
     expect(browser.getDisplay()).toEqual({ content: 'page', url: HTTP_URL, icon: 'http' });
   });
 
+  it('loads an address with a port after "Continue once"', () => {
+    browser.dispatch(submitAddress('http://old.test:8080/'));
+
+    browser.dispatch(continueOverHttp());
+
+    expect(browser.getInitialUrls()).toEqual(['http://old.test:8080/']);
+  });
+
   it('returns after a wipe', async () => {
     browser.dispatch(submitAddress(HTTP_URL));
     browser.dispatch(continueOverHttp());

@@ -8,6 +8,7 @@ import {
   relaunchApp,
   WRONG_PIN,
 } from '@/test/launchApp';
+import { pauseMethod } from '@/test/pauseMethod';
 
 import {
   enableBiometricUnlock,
@@ -52,6 +53,22 @@ it('is refused after a cold start', async () => {
   expect(await store.dispatch(verifyBiometrics(PROMPT_TEXT))).toBe('failed');
 });
 
+it('is still refused after a cold start and a wrong PIN', async () => {
+  const { store } = await relaunchApp(await launchTimedOutApp());
+  await store.dispatch(verifyPin(WRONG_PIN));
+  expect(await store.dispatch(verifyBiometrics(PROMPT_TEXT))).toBe('failed');
+});
+
+it('does not unlock the session that follows a timeout during the prompt', async () => {
+  const { store, services } = await launchTimedOutApp();
+  const resumePrompt = pauseMethod(services.biometrics, 'authenticateOwner');
+  const verification = store.dispatch(verifyBiometrics(PROMPT_TEXT));
+  await leaveAndReturn(services, 60_000);
+  resumePrompt();
+  await verification;
+  expect(store.getState().session.isLocked).toBe(true);
+});
+
 it('is offered again once the PIN was entered after a cold start', async () => {
   const { store } = await relaunchApp(await launchTimedOutApp());
   await store.dispatch(verifyPin(OWNER_PIN));
@@ -89,6 +106,30 @@ it('cannot be turned on unless the owner is verified', async () => {
   await store.dispatch(wipeSession('manual'));
   await store.dispatch(enableBiometricUnlock(PROMPT_TEXT));
   expect(store.getState().settings.biometricEnabled).toBe(false);
+});
+
+it.each(['cancelled', 'failed'] as const)(
+  'is not turned on if the result is %s',
+  async (promptResult) => {
+    const { store, services } = await launchAppWithSensor();
+    services.biometrics.promptResult = promptResult;
+    await store.dispatch(enableBiometricUnlock(PROMPT_TEXT));
+    expect(store.getState().settings.biometricEnabled).toBe(false);
+  },
+);
+
+it('is off after a first run that replaces a lost PIN record', async () => {
+  const { services, terminateProcess } = await launchTimedOutApp();
+  terminateProcess();
+  services.lockStorage.items.clear();
+  const { store } = await launchUnlockedApp(services);
+  expect(store.getState().settings.biometricEnabled).toBe(false);
+});
+
+it('withdraws the first-run offer on a wipe', async () => {
+  const { store } = await launchAppWithSensor();
+  await store.dispatch(wipeSession('error'));
+  expect(store.getState().lock.isBiometricOfferOpen).toBe(false);
 });
 
 it('withdraws the first-run offer on leaving', async () => {

@@ -1,5 +1,13 @@
 import { wipeSession } from '@/lib/session/wipeSession';
-import { launchApp, launchUnlockedApp, OWNER_PIN, relaunchApp } from '@/test/launchApp';
+import { createFakeServices } from '@/test/fakes/createFakeServices';
+import {
+  launchApp,
+  launchUnlockedApp,
+  leaveAndReturn,
+  OWNER_PIN,
+  relaunchApp,
+} from '@/test/launchApp';
+import { pauseMethod } from '@/test/pauseMethod';
 
 import { readLockRecord } from './lockRecord';
 import { changePin, createFirstPin } from './setPin';
@@ -50,4 +58,28 @@ it('keeps the current pinLength if the new PIN cannot be stored', async () => {
   jest.spyOn(services.lockStorage, 'setItem').mockRejectedValueOnce(new Error('Injected failure'));
   await expect(store.dispatch(changePin(NEW_PIN))).rejects.toThrow('Injected failure');
   expect(store.getState().lock.pinLength).toBe(OWNER_PIN.length);
+});
+
+describe('a first run that finishes after leaving', () => {
+  async function finishFirstRunAfter(elapsedMs: number) {
+    const services = createFakeServices();
+    services.biometrics.enrolledType = 'fingerprint';
+    const { store } = await launchApp(services);
+    const resumeHash = pauseMethod(services.crypto, 'derivePinHash');
+    const creation = store.dispatch(createFirstPin(OWNER_PIN));
+    await leaveAndReturn(services, elapsedMs);
+    resumeHash();
+    await creation;
+    return store.getState();
+  }
+
+  it('stays locked after the timeout', async () => {
+    const { session } = await finishFirstRunAfter(60_000);
+    expect(session.isLocked).toBe(true);
+  });
+
+  it('does not offer biometric unlock within the timeout', async () => {
+    const { lock } = await finishFirstRunAfter(1000);
+    expect(lock.isBiometricOfferOpen).toBe(false);
+  });
 });

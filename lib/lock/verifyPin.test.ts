@@ -47,6 +47,13 @@ it('checks no PIN if the attempt cannot be stored', async () => {
   expect(await store.dispatch(verifyPin(OWNER_PIN))).toBe('storageError');
 });
 
+it('stays locked if the PIN record disappears after launch', async () => {
+  const { store, services } = await launchLockedApp();
+  services.lockStorage.items.clear();
+  await store.dispatch(verifyPin(WRONG_PIN));
+  expect(store.getState().session.isLocked).toBe(true);
+});
+
 describe('the throttle', () => {
   it.each([
     [4, 0],
@@ -62,6 +69,33 @@ describe('the throttle', () => {
     const { store, services } = await launchLockedApp(5);
     services.clock.advanceTime(elapsedMs);
     expect(await store.dispatch(verifyPin(OWNER_PIN))).toBe(expectedResult);
+  });
+
+  it('keeps the session locked against the correct PIN', async () => {
+    const { store } = await launchLockedApp(5);
+    await store.dispatch(verifyPin(OWNER_PIN));
+    expect(store.getState().session.isLocked).toBe(true);
+  });
+
+  it('is not ended early by endExpiredLockout', async () => {
+    const app = await launchLockedApp(5);
+    app.services.clock.advanceTime(29_999);
+    void app.store.dispatch(endExpiredLockout());
+    expect(getRemainingLockoutMs(app)).toBe(1);
+  });
+
+  it('is ended on time by endExpiredLockout although storage cannot be read', async () => {
+    const { store, services } = await launchLockedApp(5);
+    services.clock.advanceTime(30_000);
+    jest.spyOn(services.lockStorage, 'getItem').mockRejectedValue(new Error('Injected failure'));
+    await store.dispatch(endExpiredLockout());
+    expect(store.getState().lock.lockoutUntil).toBeNull();
+  });
+
+  it('is not restarted by process termination', async () => {
+    const app = await launchLockedApp(5);
+    app.services.clock.advanceTime(20_000);
+    expect(getRemainingLockoutMs(await relaunchApp(app))).toBe(10_000);
   });
 
   it('doubles after the next wrong PIN', async () => {

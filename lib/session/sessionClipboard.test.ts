@@ -62,3 +62,23 @@ it('clears a copy whose flag could not be stored', async () => {
   await store.dispatch(wipeSession('manual'));
   expect(services.clipboard.content).toBe('');
 });
+
+it('hands native code a copy that was made while a wipe was clearing', async () => {
+  const { store, services } = await launchAppWithCopy();
+  const resumeRemoval = pauseMethod(services.settingsStorage, 'removeItem');
+  const wipe = store.dispatch(wipeSession('manual'));
+  await flushPromises();
+  services.clipboard.copyInsideApp('copied in the address field');
+  resumeRemoval();
+  await wipe;
+  expect(services.webDataStore.configuration?.hasCopiedContent).toBe(true);
+});
+
+it('clears at the next launch a copy that a wipe failed to clear', async () => {
+  const app = await launchAppWithCopy();
+  const { clipboard } = app.services;
+  jest.spyOn(clipboard, 'clearContent').mockRejectedValueOnce(new Error('Injected failure'));
+  await app.store.dispatch(wipeSession('manual'));
+  await relaunchApp(app);
+  expect(clipboard.content).toBe('');
+});

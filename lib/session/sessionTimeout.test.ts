@@ -1,8 +1,10 @@
+import { verifyPin } from '@/lib/lock/verifyPin';
 import { SESSION_TIMEOUTS_SEC, type Settings } from '@/lib/settings/settingsRecord';
 import { updateSettings } from '@/lib/settings/updateSettings';
-import { launchUnlockedApp, leaveAndReturn } from '@/test/launchApp';
+import { launchUnlockedApp, leaveAndReturn, OWNER_PIN } from '@/test/launchApp';
 
 import { externalSaveDialogOpened } from './sessionSlice';
+import { wipeSession } from './wipeSession';
 
 async function launchAppWithTimeout(sessionTimeoutSec: Settings['sessionTimeoutSec']) {
   const app = await launchUnlockedApp();
@@ -87,6 +89,15 @@ describe('owner verification', () => {
     store.dispatch(externalSaveDialogOpened());
     await leaveAndReturn(services, 1000);
     expect(store.getState().session.isOwnerVerified).toBe(true);
+  });
+
+  it('ends on leaving if the save dialog belongs to an ended session', async () => {
+    const { store, services } = await launchAppWithTimeout(60);
+    store.dispatch(externalSaveDialogOpened());
+    await store.dispatch(wipeSession('manual'));
+    await store.dispatch(verifyPin(OWNER_PIN));
+    await leaveAndReturn(services, 1000);
+    expect(store.getState().session.isOwnerVerified).toBe(false);
   });
 
   it('ends on leaving again after the save dialog', async () => {

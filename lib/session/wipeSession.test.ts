@@ -1,4 +1,5 @@
 import { verifyPin } from '@/lib/lock/verifyPin';
+import { openViewer } from '@/lib/vault/viewer/openViewer';
 import {
   flushPromises,
   launchUnlockedApp,
@@ -7,6 +8,7 @@ import {
   relaunchApp,
 } from '@/test/launchApp';
 import { pauseMethod } from '@/test/pauseMethod';
+import { saveFile } from '@/test/vault/vaultActions';
 
 import { httpHostAllowed, selectCanLoadPages } from './sessionSlice';
 import { clearEndedSessions, wipeSession } from './wipeSession';
@@ -31,11 +33,34 @@ describe('a manual wipe', () => {
     ]);
   });
 
+  it('clears no data until destroyViews has finished', async () => {
+    const { store, services } = await launchUnlockedApp();
+    const sessionId = store.getState().session.id;
+    pauseMethod(services.webDataStore, 'destroyViews');
+    void store.dispatch(wipeSession('manual'));
+    await flushPromises();
+    expect(services.webDataStore.calls).not.toContainEqual({ method: 'clearAll', sessionId });
+  });
+
   it('deletes the temporary files', async () => {
     const { store, services } = await launchUnlockedApp();
     const clearTemporaryFiles = jest.spyOn(services.fileStore, 'clearTemporaryFiles');
     await store.dispatch(wipeSession('manual'));
     expect(clearTemporaryFiles).toHaveBeenCalled();
+  });
+
+  it('deletes a temporary file that a cancelled viewer creates late and cannot delete', async () => {
+    const app = await launchUnlockedApp();
+    const { fileStore } = app.services;
+    jest.spyOn(fileStore, 'deleteTemporaryFile').mockRejectedValue(INJECTED_ERROR);
+    const resumeCreation = pauseMethod(fileStore, 'createTemporaryFile');
+    void app.store.dispatch(openViewer(await saveFile(app, 'ticket.pdf')));
+    await flushPromises();
+    void app.store.dispatch(wipeSession('manual'));
+    await flushPromises();
+    resumeCreation();
+    await flushPromises();
+    expect(fileStore.temporaryFiles.size).toBe(0);
   });
 
   it('empties httpAllowedHosts', async () => {
@@ -119,6 +144,18 @@ describe('a failed wipe', () => {
     });
   });
 
+  it('is reported', async () => {
+    const { store } = await launchAppWithFailedWipe();
+    expect(store.getState().session.hasWipeFailed).toBe(true);
+  });
+
+  it('is still reported if the next wipe clears only its own session', async () => {
+    const { store, services } = await launchAppWithFailedWipe();
+    jest.spyOn(services.webDataStore, 'destroyViews').mockRejectedValueOnce(INJECTED_ERROR);
+    await store.dispatch(wipeSession('manual'));
+    expect(store.getState().session.hasWipeFailed).toBe(true);
+  });
+
   it('loads no page', async () => {
     const { store } = await launchAppWithFailedWipe();
     expect(selectCanLoadPages(store.getState())).toBe(false);
@@ -146,10 +183,21 @@ describe('a failed wipe', () => {
   });
 });
 
+it('locks after a wipe for an error', async () => {
+  const { store } = await launchUnlockedApp();
+  await store.dispatch(wipeSession('error'));
+  expect(store.getState().session.isLocked).toBe(true);
+});
+
 describe('a cold start', () => {
   it('is locked', async () => {
     const { store } = await relaunchApp(await launchUnlockedApp());
     expect(store.getState().session.isLocked).toBe(true);
+  });
+
+  it('loads no page before the unlock', async () => {
+    const { store } = await relaunchApp(await launchUnlockedApp());
+    expect(selectCanLoadPages(store.getState())).toBe(false);
   });
 
   it('loads no page, even after an unlock, until the earlier data is cleared', async () => {
