@@ -20,4 +20,21 @@ export default defineConfig({
       ],
     },
   },
+  projects: [
+    // `--no-deps` skips the export and tests the previous one.
+    { name: 'export', testMatch: 'export.setup.ts', timeout: 600_000 },
+    { name: 'pageScripts', testDir: 'test/e2e/pageScripts' },
+    {
+      name: 'app',
+      testDir: 'test/e2e/app',
+      dependencies: ['export'],
+      timeout: 60_000,
+      expect: { timeout: 15_000 },
+      use: {
+        viewport: { width: 390, height: 844 },
+        actionTimeout: 15_000,
+        contextOptions: { reducedMotion: 'reduce' },
+      },
+    },
+  ],
 });
