@@ -2,56 +2,67 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { SPACING } from '@/constants/layout';
 import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { LanguageContext } from '@/contexts/LanguageContext';
 import { useColors } from '@/hooks/useColors';
 import type { DisplayHost } from '@/lib/browser/addressBar';
 
-// Wider than the longest host, so the text is never truncated at its end.
-const UNBOUNDED_WIDTH = 8000;
+// Wider than the longest host, so the text never wraps.
+const LINE_WIDTH = 8000;
+const ELLIPSIS = '…';
 
 interface AddressDisplayProps {
   host: DisplayHost;
+  fontSize: number;
 }
 
-/** Covers the address field with its host. A long host is cut at its start, never at its domain. */
-export function AddressDisplay({ host }: AddressDisplayProps) {
-  const colors = useColors();
-  const [visibleWidth, setVisibleWidth] = useState(0);
+/** Covers the address field with its host. A long host is cut at its start, so its end is visible. */
+export function AddressDisplay({ host, fontSize }: AddressDisplayProps) {
+  const backgroundColor = useColors().surfaceVariant;
+  const [fieldWidth, setFieldWidth] = useState(0);
+  const [textWidth, setTextWidth] = useState(0);
+  const textProps = { fontSize, maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE };
 
   return (
-    <View
-      aria-hidden
-      onLayout={(event) => setVisibleWidth(event.nativeEvent.layout.width)}
-      style={[
-        StyleSheet.absoluteFill,
-        styles.cover,
-        { direction: 'ltr', backgroundColor: colors.surfaceVariant },
-      ]}
-    >
-      <View style={styles.line}>
-        <LanguageContext value="en">
+    <LanguageContext value="en">
+      <View
+        aria-hidden
+        onLayout={(event) => setFieldWidth(event.nativeEvent.layout.width)}
+        style={[StyleSheet.absoluteFill, styles.cover, { direction: 'ltr', backgroundColor }]}
+      >
+        <View style={[styles.line, fieldWidth === 0 && styles.unmeasured]}>
           <AppText
+            {...textProps}
             variant="bodyStrong"
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-            style={{ minWidth: visibleWidth, opacity: visibleWidth > 0 ? 1 : 0 }}
+            onLayout={(event) => setTextWidth(event.nativeEvent.layout.width)}
+            style={{ minWidth: fieldWidth }}
           >
-            <AppText color="textMuted">{host.prefix}</AppText>
+            <AppText {...textProps} color="textMuted">
+              {host.prefix}
+            </AppText>
             {host.domain}
           </AppText>
-        </LanguageContext>
+        </View>
+        {fieldWidth > 0 && textWidth - fieldWidth > 1 && (
+          <AppText {...textProps} color="textMuted" style={[styles.ellipsis, { backgroundColor }]}>
+            {ELLIPSIS}
+          </AppText>
+        )}
       </View>
-    </View>
+    </LanguageContext>
   );
 }
 
 const styles = StyleSheet.create({
   cover: {
-    marginVertical: 4,
     alignItems: 'flex-end',
     justifyContent: 'center',
+    marginVertical: SPACING.xs,
     overflow: 'hidden',
     pointerEvents: 'none',
   },
-  line: { width: UNBOUNDED_WIDTH, alignItems: 'flex-end' },
+  line: { width: LINE_WIDTH, alignItems: 'flex-end' },
+  unmeasured: { opacity: 0 },
+  ellipsis: { position: 'absolute', alignSelf: 'flex-start' },
 });

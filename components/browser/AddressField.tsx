@@ -16,7 +16,7 @@ import { getDisplayUrl } from '@/lib/browser/tab';
 import { AddressDisplay } from './AddressDisplay';
 import { ConnectionIndicator } from './ConnectionIndicator';
 
-const MIN_WIDTH_FOR_FULL_PLACEHOLDER = 340;
+const NARROW_CONTENT_WIDTH = 340;
 
 export interface AddressFieldProps {
   /** The text being edited, or null while the field shows the tab's address. */
@@ -28,7 +28,7 @@ export interface AddressFieldProps {
 export function AddressField({ draft, onDraftChange, onSubmit }: AddressFieldProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const isNarrow = useLayout().contentWidth < MIN_WIDTH_FOR_FULL_PLACEHOLDER;
+  const isNarrow = useLayout().contentWidth < NARROW_CONTENT_WIDTH;
   const inputRef = useRef<TextFieldHandle>(null);
   const url = useAppSelector((state) => getDisplayUrl(selectSelectedTab(state)));
   const icon = useAppSelector((state) => getAddressIcon(selectSelectedTab(state)));
@@ -75,7 +75,7 @@ export function AddressField({ draft, onDraftChange, onSubmit }: AddressFieldPro
           onSubmitEditing={onSubmit}
           style={styles.fill}
         />
-        {!isEditing && host && <AddressDisplay host={host} />}
+        {!isEditing && host && <AddressDisplay host={host} fontSize={isNarrow ? 13 : 16} />}
       </View>
       {draft ? (
         <IconButton

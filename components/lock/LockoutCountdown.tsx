@@ -25,13 +25,15 @@ interface LockoutCountdownProps {
 }
 
 export function LockoutCountdown({ lockoutUntil }: LockoutCountdownProps) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const colors = useColors();
   const dispatch = useAppDispatch();
   const { clock } = useServices();
   const [initialSeconds] = useState(() => getRemainingSeconds(lockoutUntil, clock));
   const [remainingSeconds, setRemainingSeconds] = useState(initialSeconds);
-  useAnnouncement(t('lockout.announcement', { time: formatCountdown(initialSeconds) }));
+  useAnnouncement(
+    t('lockout.announcement', { time: formatCountdown(i18n.language, initialSeconds) }),
+  );
 
   useEffect(() => {
     const intervalId = setInterval(() => {
@@ -59,7 +61,7 @@ export function LockoutCountdown({ lockoutUntil }: LockoutCountdownProps) {
           {t('lockout.label')}
         </AppText>
         <AppText variant="display" color="onFill" isCentered style={styles.time}>
-          {formatCountdown(remainingSeconds)}
+          {formatCountdown(i18n.language, remainingSeconds)}
         </AppText>
       </View>
     </PinHeader>

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { RaisedPressable } from '@/components/ui/RaisedPressable';
 import { OUTLINE_WIDTH, RADIUS, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { LanguageContext } from '@/contexts/LanguageContext';
 import { useLayout } from '@/contexts/LayoutContext';
 import { useColors } from '@/hooks/useColors';
 
@@ -41,14 +42,16 @@ export function PinKeypad({ onDigit, onDelete, isDisabled = false, biometricKey 
         pressedStyle={{ backgroundColor: colors.accent }}
       >
         {({ pressed }) => (
-          <AppText
-            variant="title"
-            fontSize={26}
-            color={pressed ? 'onFill' : 'text'}
-            maxFontSizeMultiplier={1.15}
-          >
-            {digit}
-          </AppText>
+          <LanguageContext value="en">
+            <AppText
+              variant="title"
+              fontSize={26}
+              color={pressed ? 'onFill' : 'text'}
+              maxFontSizeMultiplier={1.15}
+            >
+              {digit}
+            </AppText>
+          </LanguageContext>
         )}
       </RaisedPressable>
     );

@@ -15,7 +15,7 @@ interface PinLayoutProps {
 /** Only the header scrolls, so the dots and the whole keypad are visible at any size. */
 export function PinLayout({ header, dots, keypad, button }: PinLayoutProps) {
   const { isCompact, isSideBySide } = useLayout();
-  const keypadArea = <View style={styles.keypad}>{keypad}</View>;
+  const keypadArea = <View style={[styles.keypad, !isCompact && styles.spacious]}>{keypad}</View>;
 
   return (
     <View style={styles.layout}>
@@ -25,7 +25,7 @@ export function PinLayout({ header, dots, keypad, button }: PinLayoutProps) {
         >
           {header}
         </ScrollView>
-        <View style={[CONTENT_COLUMN, !isCompact && styles.spaciousDots]}>{dots}</View>
+        <View style={[CONTENT_COLUMN, !isCompact && styles.spacious]}>{dots}</View>
         {!isSideBySide && keypadArea}
         <Footer>{button}</Footer>
       </View>
@@ -35,7 +35,7 @@ export function PinLayout({ header, dots, keypad, button }: PinLayoutProps) {
 }
 
 const styles = StyleSheet.create({
-  layout: { flex: 1, flexDirection: 'row' },
+  layout: { flex: 1, flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: 720 },
   column: { flex: 1 },
   header: {
     ...CONTENT_COLUMN,
@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: SPACING.sm,
   },
-  spaciousDots: { paddingBottom: SPACING.xxxl },
+  spacious: { paddingBottom: SPACING.xl },
   keypad: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -6,7 +6,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
-import { Footer } from '@/components/ui/Footer';
 import { Logo } from '@/components/ui/Logo';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Wordmark } from '@/components/ui/Wordmark';
@@ -22,26 +21,23 @@ export function Welcome({ onContinue }: WelcomeProps) {
   const { isCompact } = useLayout();
 
   return (
-    <>
-      <ScrollContent>
-        <View style={styles.brand}>
-          <Logo size={isCompact ? 56 : 76} />
-          <Wordmark />
-        </View>
-        <AppText variant={isCompact ? 'bodyStrong' : 'lead'}>{t('welcome.lead')}</AppText>
-        <View style={styles.facts}>
-          <Card isRaised>
-            <FactRow name="welcome.wipe" />
-            <FactRow name="welcome.lock" />
-            <FactRow name="welcome.vault" />
-          </Card>
-          <Callout title={t('welcome.limitTitle')} description={t('welcome.limitText')} />
-        </View>
-      </ScrollContent>
-      <Footer>
-        <Button label={t('pin.create')} onPress={onContinue} />
-      </Footer>
-    </>
+    <ScrollContent>
+      <View style={styles.brand}>
+        <Logo size={isCompact ? 56 : 76} />
+        <Wordmark />
+      </View>
+      <AppText variant={isCompact ? 'bodyStrong' : 'lead'}>{t('welcome.lead')}</AppText>
+      <View style={styles.facts}>
+        <Card isRaised>
+          <FactRow name="welcome.wipe" />
+          <FactRow name="welcome.lock" />
+          <FactRow name="welcome.vault" />
+        </Card>
+        <Callout title={t('welcome.limitTitle')} description={t('welcome.limitText')} />
+      </View>
+      {/* It scrolls with the content, so nobody reaches it without passing the limits. */}
+      <Button label={t('pin.create')} onPress={onContinue} />
+    </ScrollContent>
   );
 }
 

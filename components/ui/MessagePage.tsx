@@ -43,7 +43,7 @@ export function MessagePage({
           <View style={[{ gap }, isSideBySide && styles.page]}>
             <Heading variant="headline">{title}</Heading>
             {subject !== undefined && (
-              <AppText isVerbatim variant="lead">
+              <AppText isVerbatim variant={isCompact ? 'bodyStrong' : 'lead'}>
                 {subject}
               </AppText>
             )}

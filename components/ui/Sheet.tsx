@@ -89,10 +89,7 @@ const styles = StyleSheet.create({
   overlay: { justifyContent: 'flex-end', paddingTop: SPACING.xxl },
   sheet: {
     flexShrink: 1,
-    // The side outlines are off screen, so the outline is visible at the top and its corners alone.
-    marginHorizontal: -OUTLINE_WIDTH.thick,
-    borderWidth: OUTLINE_WIDTH.thick,
-    borderBottomWidth: 0,
+    borderTopWidth: OUTLINE_WIDTH.thick,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     overflow: 'hidden',

@@ -1,9 +1,10 @@
 import { formatCountdown } from './formatCountdown';
 
 it.each([
-  [7, '0:07'],
-  [60, '1:00'],
-  [3600, '60:00'],
-])('formats %i seconds as %s', (totalSeconds, expectedText) => {
-  expect(formatCountdown(totalSeconds)).toBe(expectedText);
+  ['en', 7, '0:07'],
+  ['en', 60, '1:00'],
+  ['en', 3600, '60:00'],
+  ['fa', 27, '۰:۲۷'],
+])('in %s, formats %i seconds as %s', (languageTag, totalSeconds, expectedText) => {
+  expect(formatCountdown(languageTag, totalSeconds)).toBe(expectedText);
 });

@@ -1,3 +1,5 @@
-export function formatCountdown(totalSeconds: number): string {
-  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+export function formatCountdown(languageTag: string, totalSeconds: number): string {
+  const minutes = Math.floor(totalSeconds / 60).toLocaleString(languageTag);
+  const seconds = (totalSeconds % 60).toLocaleString(languageTag, { minimumIntegerDigits: 2 });
+  return `${minutes}:${seconds}`;
 }
