@@ -47,7 +47,7 @@ export function ControlStrip() {
         </button>
         <button onClick={() => previewPhone.removeFromRecents()}>Remove from recents</button>
         <button disabled={settings.model === 'iPhone'} onClick={() => previewPhone.pressBack()}>
-          Back
+          Android Back
         </button>
       </div>
       <DurationButtons

@@ -1,7 +1,8 @@
 .strip {
   display: none;
   box-sizing: border-box;
-  width: 400px;
+  position: relative;
+  width: 420px;
   max-height: calc(100% - 32px);
   padding: 2px 20px 18px;
   overflow-y: auto;

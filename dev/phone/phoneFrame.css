@@ -3,10 +3,15 @@
   flex: 1;
   align-items: center;
   justify-content: center;
-  gap: min(48px, 2vw);
+  gap: 48px;
   overflow: clip;
   min-width: 0;
+  box-sizing: border-box;
   background: #dde2ee;
+}
+
+.preview:has(.framed) {
+  padding: 0 24px;
 }
 
 .phone {
@@ -145,6 +150,7 @@ body:has(.framed) > [style*='safe-area-inset'] {
   height: 100%;
   padding: 16px 20px;
   object-fit: contain;
+  object-position: top;
   filter: drop-shadow(0 0 1px #0b1020);
   scroll-snap-align: start;
 }
