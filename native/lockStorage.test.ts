@@ -1,4 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
+import { Platform } from 'react-native';
 
 import { lockStorage } from './lockStorage';
 
@@ -8,6 +9,8 @@ jest.mock('expo-secure-store', () => ({
   getItemAsync: jest.fn(),
   setItemAsync: jest.fn(),
 }));
+
+beforeEach(() => jest.resetAllMocks());
 
 it('writes an entry that needs no prompt and cannot move to another device', async () => {
   await lockStorage.setItem('lockState', '{}');
@@ -28,3 +31,35 @@ it('deletes an entry', async () => {
 
   expect(SecureStore.deleteItemAsync).toHaveBeenCalledWith('lockState', expect.anything());
 });
+
+// The iOS Keychain reports a failed write itself.
+if (Platform.OS === 'android') {
+  describe('on a full disk', () => {
+    const valuesInMemory = new Map<string, string>();
+
+    beforeEach(() => {
+      valuesInMemory.clear();
+      const { deleteItemAsync, getItemAsync, setItemAsync } = jest.mocked(SecureStore);
+      getItemAsync.mockImplementation(async (key) => valuesInMemory.get(key) ?? null);
+      setItemAsync.mockImplementation(async (key, value) => void valuesInMemory.set(key, value));
+      deleteItemAsync.mockImplementation(async (key) => {
+        valuesInMemory.delete(key);
+        throw new Error('Could not delete the item from SecureStore');
+      });
+    });
+
+    it('rejects a first write and keeps no value', async () => {
+      await expect(lockStorage.setItem('lockState', 'new')).rejects.toThrow();
+
+      expect(await lockStorage.getItem('lockState')).toBeNull();
+    });
+
+    it('rejects an update and keeps the previous value', async () => {
+      valuesInMemory.set('lockState', 'previous');
+
+      await expect(lockStorage.setItem('lockState', 'new')).rejects.toThrow();
+
+      expect(await lockStorage.getItem('lockState')).toBe('previous');
+    });
+  });
+}
