@@ -73,7 +73,6 @@ describe('props', () => {
           ['fraudulentWebsiteWarningEnabled', false],
           ['incognito', true],
           ['mediaCapturePermissionGrantType', 'deny'],
-          ['suppressMenuItems', ['lookup', 'share', 'translate']],
         ],
   )('sets %s to %j', (propName, expectedValue) => {
     expect(renderNativeWebView().getNativeProps()[propName]).toEqual(expectedValue);

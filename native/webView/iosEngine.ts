@@ -79,7 +79,6 @@ export const iosEngine: Engine = {
     // Keeps the library from opening the persistent store before the session's replaces it.
     incognito: true,
     mediaCapturePermissionGrantType: 'deny',
-    suppressMenuItems: ['lookup', 'share', 'translate'],
   },
   hasSharedRenderer: false,
   encodeUrl,
