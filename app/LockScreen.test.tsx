@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { createFakeServices } from '@/test/fakes/createFakeServices';
@@ -27,6 +27,14 @@ it('announces a wrong PIN', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     'Wrong PIN. Try again.',
   );
+});
+
+it('enters one digit for each of two overlapping touches', async () => {
+  await renderApp(await installApp());
+  fireEvent(screen.getByLabelText('2'), 'touchStart');
+  fireEvent(screen.getByLabelText('5'), 'touchStart');
+  fireEvent.press(screen.getByLabelText('2'));
+  expect(screen.getByLabelText('Digits entered: 2')).toBeVisible();
 });
 
 it('discards the typed digits on leaving', async () => {

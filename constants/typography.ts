@@ -42,5 +42,7 @@ export const TEXT_ROLES: Record<TextVariant, TextRole> = {
 /** The line height, as a multiple of the font size, for scripts drawn with the system font. */
 export const SYSTEM_FONT_LINE_HEIGHT_RATIO = 1.5;
 
+export const MAX_FONT_SCALE = 2;
+
 /** The largest text scale inside controls whose size is fixed, such as the toolbar and keypad. */
 export const MAX_CONTROL_FONT_SCALE = 1.4;

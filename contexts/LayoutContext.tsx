@@ -2,12 +2,15 @@ import { createContext, use, useState, type PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '@/constants/layout';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 
 const COMPACT_HEIGHT = 740;
 
 interface Layout {
   height: number;
   contentWidth: number;
+  /** The system's text size, up to `MAX_FONT_SCALE`. */
+  fontScale: number;
   /** Decoration is reduced so that the controls fit. */
   isCompact: boolean;
   /** A phone in landscape, where a keypad sits beside its heading. */
@@ -25,6 +28,7 @@ export function LayoutProvider({ children }: PropsWithChildren) {
   const layout = {
     height,
     contentWidth: Math.min(width - 2 * SCREEN_MARGIN, MAX_CONTENT_WIDTH),
+    fontScale: Math.min(windowSize.fontScale, MAX_FONT_SCALE),
     isCompact,
     isSideBySide: isCompact && width > height,
   };

@@ -22,7 +22,7 @@ export function AddressDisplay({ host, fontSize }: AddressDisplayProps) {
   const backgroundColor = useColors().surfaceVariant;
   const [fieldWidth, setFieldWidth] = useState(0);
   const [textWidth, setTextWidth] = useState(0);
-  const textProps = { fontSize, maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE };
+  const textProps = { fontSize, maxFontScale: MAX_CONTROL_FONT_SCALE };
 
   return (
     <LanguageContext value="en">

@@ -65,7 +65,7 @@ export function TabCard({ tab, isSelected, width, height, onSelect, onClose }: T
           style={[styles.header, { backgroundColor: headerColor, borderColor: colors.outline }]}
         >
           {hasInitial && (
-            <AppText variant="title" color="onFill" allowFontScaling={false}>
+            <AppText variant="title" color="onFill" maxFontScale={1}>
               {domain.charAt(0).toUpperCase()}
             </AppText>
           )}

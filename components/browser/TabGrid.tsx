@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { CONTENT_COLUMN, SPACING } from '@/constants/layout';
 import { useLayout } from '@/contexts/LayoutContext';
@@ -23,9 +23,9 @@ interface TabGridProps {
 export function TabGrid({ onSelect, onClose }: TabGridProps) {
   const tabs = useAppSelector(selectTabs);
   const selectedTabId = useAppSelector(selectSelectedTabId);
-  const { contentWidth, height } = useLayout();
+  const { contentWidth, fontScale, height } = useLayout();
   const cardWidth = (contentWidth - GAP) / COLUMN_COUNT;
-  const cardHeight = CARD_FRAME_HEIGHT + CARD_TEXT_HEIGHT * useWindowDimensions().fontScale;
+  const cardHeight = CARD_FRAME_HEIGHT + CARD_TEXT_HEIGHT * fontScale;
   const rowHeight = cardHeight + GAP;
   const visibleRowCount = Math.max(1, Math.floor((height - SCREEN_BARS_HEIGHT) / rowHeight));
 

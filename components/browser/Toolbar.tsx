@@ -38,7 +38,7 @@ export function Toolbar({ isMenuOpen, onMenuPress, onTabsPress, ...addressProps 
           />
           <FlatPressable aria-label={t('tabs.count', { count: tabCount })} onPress={onTabsPress}>
             <View style={[styles.tabCount, { borderColor: colors.text }]}>
-              <AppText variant="badge" fontSize={13} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+              <AppText variant="badge" fontSize={13} maxFontScale={MAX_CONTROL_FONT_SCALE}>
                 {tabCount.toLocaleString(languageTag)}
               </AppText>
             </View>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
@@ -40,8 +40,8 @@ interface CapabilityRowProps {
 
 export function CapabilityRow({ capability, allowAutofill }: CapabilityRowProps) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
-  const isBadgeInline = useLayout().contentWidth / fontScale >= MIN_WIDTH_FOR_INLINE_BADGE;
+  const { contentWidth, fontScale } = useLayout();
+  const isBadgeInline = contentWidth / fontScale >= MIN_WIDTH_FOR_INLINE_BADGE;
   const { channel } = capability;
   const status = getChannelStatus(capability, allowAutofill);
   const noteName = getNoteName(channel, status);

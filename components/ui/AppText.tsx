@@ -3,6 +3,7 @@ import { Text, type TextProps } from 'react-native';
 import type { TextColorName } from '@/constants/colors';
 import { TEXT_ROLES, type TextVariant } from '@/constants/typography';
 import { useLanguage } from '@/contexts/LanguageContext';
+import { useLayout } from '@/contexts/LayoutContext';
 import { useColors } from '@/hooks/useColors';
 import { useTextStyle } from '@/hooks/useTextStyle';
 
@@ -13,6 +14,7 @@ export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: TextColorName;
   fontSize?: number;
+  maxFontScale?: number;
   isCentered?: boolean;
   /** For a host, a file name or a page's text, which keeps its own direction in a mirrored layout. */
   isVerbatim?: boolean;
@@ -22,6 +24,7 @@ export function AppText({
   variant = 'body',
   color = 'text',
   fontSize,
+  maxFontScale = Infinity,
   isCentered = false,
   isVerbatim = false,
   style,
@@ -30,7 +33,9 @@ export function AppText({
 }: AppTextProps) {
   const colors = useColors();
   const { languageTag, direction } = useLanguage();
-  const textStyle = useTextStyle(variant, fontSize);
+  // Scaled here, because Android's maxFontSizeMultiplier limits the size but not the line height.
+  const fontScale = Math.min(useLayout().fontScale, maxFontScale);
+  const textStyle = useTextStyle(variant, (fontSize ?? TEXT_ROLES[variant].fontSize) * fontScale);
 
   function formatText(text: string): string {
     if (isVerbatim) return direction === 'rtl' ? FIRST_STRONG_ISOLATE + text + POP_ISOLATE : text;
@@ -41,6 +46,7 @@ export function AppText({
   return (
     <Text
       {...textProps}
+      allowFontScaling={false}
       style={[
         textStyle,
         { color: colors[color], writingDirection: direction },

@@ -21,7 +21,7 @@ export function Badge({ label, fill }: BadgeProps) {
         variant="badge"
         color={fill === 'surface' ? 'text' : 'onFill'}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        maxFontScale={MAX_CONTROL_FONT_SCALE}
       >
         {label}
       </AppText>

@@ -1,5 +1,17 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { Pressable, type PressableProps } from 'react-native';
+import {
+  AndroidHaptics,
+  impactAsync,
+  ImpactFeedbackStyle,
+  performAndroidHapticsAsync,
+} from 'expo-haptics';
+import { Platform, Pressable, type PressableProps } from 'react-native';
+
+function playHapticTap(): Promise<void> {
+  // On Android, impactAsync runs the vibration motor even if touch feedback is turned off.
+  return Platform.OS === 'android'
+    ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key)
+    : impactAsync(ImpactFeedbackStyle.Light);
+}
 
 export interface HapticPressableProps extends Omit<PressableProps, 'onPress'> {
   onPress: () => void;
@@ -10,7 +22,7 @@ export function HapticPressable({ onPress, ...pressableProps }: HapticPressableP
   function handlePress() {
     onPress();
     // It rejects on a device that has no vibration motor.
-    impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
+    playHapticTap().catch(() => undefined);
   }
 
   return <Pressable role="button" {...pressableProps} onPress={handlePress} />;

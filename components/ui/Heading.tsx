@@ -28,7 +28,7 @@ export function Heading({ variant, children, availableWidth, ...textProps }: Hea
       role="heading"
       variant={variant}
       fontSize={fontSize}
-      maxFontSizeMultiplier={maxFontSize / fontSize}
+      maxFontScale={maxFontSize / fontSize}
       {...textProps}
     >
       {children}

@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
-  texts: { flex: 1 },
+  texts: { flexGrow: 1, flexShrink: 1 },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,6 +1,13 @@
-import type { Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useImperativeHandle, useRef, type Ref } from 'react';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type FocusEvent,
+  type TextInputProps,
+} from 'react-native';
 
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/useColors';
 import { useTextStyle } from '@/hooks/useTextStyle';
 
@@ -15,7 +22,7 @@ const PRIVACY_PROPS = {
   textContentType: 'none',
 } as const satisfies TextInputProps;
 
-export type TextFieldHandle = TextInput;
+export type TextFieldHandle = Pick<TextInput, 'focus'>;
 
 export interface TextFieldProps extends Omit<TextInputProps, keyof typeof PRIVACY_PROPS> {
   label: string;
@@ -23,13 +30,26 @@ export interface TextFieldProps extends Omit<TextInputProps, keyof typeof PRIVAC
 }
 
 /** The app's only text input. No caller can turn on autofill, suggestions or keyboard learning. */
-export function TextField({ label, style, ...inputProps }: TextFieldProps) {
+export function TextField({ ref, label, style, onFocus, ...inputProps }: TextFieldProps) {
   const colors = useColors();
   const { fontFamily, fontSize } = useTextStyle('body');
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }));
+
+  function handleFocus(event: FocusEvent) {
+    // iOS applies selectTextOnFocus to a focus() call, but not to autoFocus or a tap.
+    if (Platform.OS === 'ios' && inputProps.selectTextOnFocus) {
+      inputRef.current?.setSelection(0, inputProps.value?.length ?? 0);
+    }
+    onFocus?.(event);
+  }
 
   return (
     <TextInput
+      ref={inputRef}
       aria-label={label}
+      onFocus={handleFocus}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       disableFullscreenUI
       cursorColor={colors.primary}
       placeholderTextColor={colors.textMuted}

@@ -10,7 +10,7 @@ export function Wordmark() {
 
   return (
     <LanguageContext value="en">
-      <AppText role="heading" variant="display" allowFontScaling={false}>
+      <AppText role="heading" variant="display" maxFontScale={1}>
         {t('common.appName')}
       </AppText>
     </LanguageContext>

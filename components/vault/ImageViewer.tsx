@@ -10,6 +10,12 @@ import Animated, {
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
 
+// Android otherwise decodes at the size of the view, which is blurred when zoomed.
+const ANDROID_DECODING_PROPS = {
+  resizeMethod: 'resize',
+  resizeMultiplier: DOUBLE_TAP_SCALE,
+} as const;
+
 interface ImageViewerProps {
   uri: string;
   label: string;
@@ -78,6 +84,7 @@ export function ImageViewer({ uri, label, onError }: ImageViewerProps) {
             aria-label={label}
             source={{ uri }}
             resizeMode="contain"
+            {...ANDROID_DECODING_PROPS}
             onError={onError}
             style={styles.fill}
           />

@@ -8,6 +8,7 @@ interface TextViewerProps {
   segments: string[];
 }
 
+/** The text is not selectable: the selection menu would offer it to other apps. */
 export function TextViewer({ segments }: TextViewerProps) {
   const { t } = useTranslation();
 
@@ -19,11 +20,7 @@ export function TextViewer({ segments }: TextViewerProps) {
       windowSize={7}
       style={{ direction: 'ltr' }}
       contentContainerStyle={styles.content}
-      renderItem={({ item: segment }) => (
-        <AppText selectable style={styles.segment}>
-          {segment}
-        </AppText>
-      )}
+      renderItem={({ item: segment }) => <AppText style={styles.segment}>{segment}</AppText>}
       ListEmptyComponent={
         <AppText color="textMuted" isCentered>
           {t('viewer.emptyFile')}
