@@ -33,6 +33,15 @@ it('fails on a transient keystore error, and lists the items on the retry', asyn
   expect(await listNames(app)).toEqual(['a.txt']);
 });
 
+it('drops the listing after a late unlock that does not verify the owner', async () => {
+  const app = await launchUnlockedApp();
+  await saveFile(app, 'secret.txt');
+
+  app.store.dispatch(sessionUnlocked({ isOwnerVerified: false }));
+
+  expect(JSON.stringify(app.store.getState())).not.toContain('secret');
+});
+
 describe.each([
   ['a manual wipe', (app: TestApp) => app.store.dispatch(wipeSession('manual'))],
   ['a return within the timeout', (app: TestApp) => leaveAndReturn(app.services, 1000)],
@@ -79,6 +88,20 @@ describe.each([
 
     expect(keyStore.unwrapCount).toBe(0);
     expect(dumpStoredBytes(fileStore)).toBe(expectedBytes);
+  });
+
+  it.each([
+    ['openViewer', openViewer],
+    ['exportItem', exportItem],
+  ])('ignores %s', async (_name, createThunk) => {
+    const app = await launchUnlockedApp();
+    const itemId = await saveFile(app, 'secret.pdf');
+    await endVerification(app);
+    const expectedState = app.store.getState();
+
+    await app.store.dispatch(createThunk(itemId));
+
+    expect(app.store.getState()).toEqual(expectedState);
   });
 
   it('saves a download without decrypting anything', async () => {

@@ -176,6 +176,14 @@ describe.each([
     expect(getNotice(app)).toBeNull();
   });
 
+  it('removes the download from the state before its cleanup has finished', async () => {
+    await startDownload(app, { ending: 'stalled' });
+
+    void interruptDownload();
+
+    expect(getRunningDownloads()).toEqual([]);
+  });
+
   it('leaves nothing after the last byte', async () => {
     const resumeCalls = pauseCalls(app.services.fileStore, 'renameVaultFile');
     await startDownload(app, { body: '%PDF' });

@@ -67,6 +67,12 @@ describe("the app's own save dialog", () => {
     expectCompleteCopy();
   });
 
+  it('exempts no background event from owner verification', async () => {
+    await leaveAndReturn(app.services, 1000);
+
+    expect(app.store.getState().session.isOwnerVerified).toBe(false);
+  });
+
   it('opens once for a double tap', async () => {
     const firstDialog = fileStore.saveDialog;
 
@@ -189,6 +195,34 @@ describe('an external save dialog', () => {
     expect(selectVaultItem(app.store.getState(), itemId)).toBeUndefined();
   });
 
+  it('drops the listing on a second absence before its result arrives', async () => {
+    await openSaveDialog();
+    await leaveAndReturn(app.services, 1000);
+
+    await leaveAndReturn(app.services, 1000);
+
+    expect(selectVaultItem(app.store.getState(), itemId)).toBeUndefined();
+  });
+
+  it('decrypts nothing if its result arrives before both lifecycle events', async () => {
+    await openSaveDialog();
+    jest.spyOn(app.services.appLifecycle, 'getForegroundCount').mockReturnValue(1);
+
+    await confirmSaveDialog();
+
+    expect(app.services.keyStore.unwrapCount).toBe(0);
+  });
+
+  it('asks the owner if its result arrives after the timeout and the next unlock', async () => {
+    await openSaveDialog();
+    await leaveAndReturn(app.services, 60_000);
+    await unlockApp(app);
+
+    await confirmSaveDialog();
+
+    expect(selectExport(app.store.getState()).status).toBe('awaitingConfirmation');
+  });
+
   it('does not delay a wipe', async () => {
     await openSaveDialog();
 
@@ -208,6 +242,12 @@ describe('an external save dialog', () => {
 
       expect(selectExport(app.store.getState())).toEqual({ status: 'idle' });
       expect(app.services.keyStore.unwrapCount).toBe(0);
+    });
+
+    it('keeps the destination if finishExport is dispatched while the app is locked', async () => {
+      await app.store.dispatch(finishExport());
+
+      expect(fileStore.exportedFiles.size).toBe(1);
     });
 
     it('asks the owner first, also after another timeout', async () => {
