@@ -1,6 +1,7 @@
 import { restoreListenersAfterDocumentOpen } from './common/listeners';
 import { disableTouchCallout } from './disableTouchCallout';
 import { interceptDownloads } from './downloads/interceptDownloads';
+import { exitFullscreenForTyping } from './fields/exitFullscreenForTyping';
 import { protectFields } from './fields/protectFields';
 import { denyPermissions } from './permissions/denyPermissions';
 
@@ -17,6 +18,7 @@ export function installPageScript({ allowAutofill }: PageScriptOptions): void {
   Object.defineProperty(document, INSTALLED_KEY, { value: true });
 
   protectFields({ allowAutofill });
+  exitFullscreenForTyping();
   denyPermissions();
   interceptDownloads();
   disableTouchCallout();

@@ -1,13 +1,16 @@
 import { wrapMethod } from './wrapMethod';
 
+// An event on the document passes the window in its capture phase.
+type CapturedEventMap = WindowEventMap & Pick<DocumentEventMap, 'fullscreenchange'>;
+
 const listenerRegistrations: (() => void)[] = [];
 
 /** Adds a capture listener, which runs before the page's listeners. */
-export function addWindowListener<Type extends keyof WindowEventMap>(
+export function addWindowListener<Type extends keyof CapturedEventMap>(
   type: Type,
-  listener: (event: WindowEventMap[Type]) => void,
+  listener: (event: CapturedEventMap[Type]) => void,
 ): void {
-  const registerListener = () => window.addEventListener(type, listener, true);
+  const registerListener = () => window.addEventListener(type, listener as EventListener, true);
   registerListener();
   listenerRegistrations.push(registerListener);
 }
