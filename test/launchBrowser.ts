@@ -28,7 +28,7 @@ function mountView(store: AppStore, liveView: LiveView): FakeWebView {
 }
 
 /** Keeps one fake mounted for each live view, as the browser screen does. */
-function mountLiveViews(store: AppStore): Map<LiveView, FakeWebView> {
+export function mountLiveViews(store: AppStore): Map<LiveView, FakeWebView> {
   const mountedViews = new Map<LiveView, FakeWebView>();
   // registerWebView dispatches actions, and React never starts a commit inside another.
   let isCommitting = false;
