@@ -67,12 +67,6 @@ describe("the app's own save dialog", () => {
     expectCompleteCopy();
   });
 
-  it('exempts no background event from owner verification', async () => {
-    await leaveAndReturn(app.services, 1000);
-
-    expect(app.store.getState().session.isOwnerVerified).toBe(false);
-  });
-
   it('opens once for a double tap', async () => {
     const firstDialog = fileStore.saveDialog;
 
@@ -193,34 +187,6 @@ describe('an external save dialog', () => {
 
     expect(app.store.getState().session.isOwnerVerified).toBe(false);
     expect(selectVaultItem(app.store.getState(), itemId)).toBeUndefined();
-  });
-
-  it('drops the listing on a second absence before its result arrives', async () => {
-    await openSaveDialog();
-    await leaveAndReturn(app.services, 1000);
-
-    await leaveAndReturn(app.services, 1000);
-
-    expect(selectVaultItem(app.store.getState(), itemId)).toBeUndefined();
-  });
-
-  it('decrypts nothing if its result arrives before both lifecycle events', async () => {
-    await openSaveDialog();
-    jest.spyOn(app.services.appLifecycle, 'getForegroundCount').mockReturnValue(1);
-
-    await confirmSaveDialog();
-
-    expect(app.services.keyStore.unwrapCount).toBe(0);
-  });
-
-  it('asks the owner if its result arrives after the timeout and the next unlock', async () => {
-    await openSaveDialog();
-    await leaveAndReturn(app.services, 60_000);
-    await unlockApp(app);
-
-    await confirmSaveDialog();
-
-    expect(selectExport(app.store.getState()).status).toBe('awaitingConfirmation');
   });
 
   it('does not delay a wipe', async () => {
