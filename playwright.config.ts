@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium, NO_TRAFFIC_ARGUMENTS } from './dev/chromium/launchChromium';
+import { findChromium, BASE_ARGUMENTS } from './dev/chromium/launchChromium';
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -14,7 +14,7 @@ export default defineConfig({
     launchOptions: {
       executablePath: findChromium(),
       args: [
-        ...NO_TRAFFIC_ARGUMENTS,
+        ...BASE_ARGUMENTS,
         '--no-proxy-server',
         '--host-resolver-rules=MAP *.test 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
       ],
@@ -23,7 +23,7 @@ export default defineConfig({
   projects: [
     // `--no-deps` skips the export and tests the previous one.
     { name: 'export', testMatch: 'export.setup.ts', timeout: 600_000 },
-    { name: 'pageScripts', testDir: 'test/e2e/pageScripts' },
+    { name: 'pageScripts', testDir: 'test/e2e/pageScripts', use: { reuseContext: true } },
     {
       name: 'app',
       testDir: 'test/e2e/app',
@@ -33,7 +33,6 @@ export default defineConfig({
       use: {
         viewport: { width: 390, height: 844 },
         actionTimeout: 15_000,
-        contextOptions: { reducedMotion: 'reduce' },
       },
     },
   ],

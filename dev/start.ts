@@ -17,7 +17,7 @@ async function findBundlerPort(): Promise<number> {
   return port;
 }
 
-async function startPreview() {
+async function startDevServers() {
   const sites = await startFixtureSites();
   const port = await findBundlerPort();
   const previewOrigin = `http://localhost:${port}`;
@@ -37,7 +37,7 @@ async function startPreview() {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit(0));
 }
 
-startPreview().catch((error: Error) => {
+startDevServers().catch((error: Error) => {
   console.error(error.message);
   process.exit(1);
 });

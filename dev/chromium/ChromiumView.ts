@@ -87,9 +87,12 @@ export class ChromiumView {
     if (entry) await this.cdp.send('Page.navigateToHistoryEntry', { entryId: entry.id });
   }
 
-  private async showPage() {
-    await this.cdp.send('Page.stopScreencast');
-    await this.cdp.send('Page.startScreencast', { format: 'jpeg', quality: 90 });
+  private showPage() {
+    // Starting an active screencast fails, so the two commands are sent together.
+    return Promise.all([
+      this.cdp.send('Page.stopScreencast'),
+      this.cdp.send('Page.startScreencast', { format: 'jpeg', quality: 90 }),
+    ]);
   }
 
   private async hidePage() {

@@ -35,8 +35,7 @@ const DISABLED_FEATURES = [
   'WebUIOmniboxPopup',
 ];
 
-/** Chromium makes no request of its own with these. */
-export const NO_TRAFFIC_ARGUMENTS = [
+export const BASE_ARGUMENTS = [
   `--disable-features=${DISABLED_FEATURES.join(',')}`,
   '--disable-background-networking',
   '--disable-component-update',
@@ -47,10 +46,10 @@ export const NO_TRAFFIC_ARGUMENTS = [
 function listInstallPaths(): string[] {
   const searchPaths = (process.env.PATH ?? '')
     .split(path.delimiter)
-    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
-  const windowsPaths = Object.entries(process.env)
-    .filter(([name]) => WINDOWS_DIRECTORY_VARIABLES.includes(name.toUpperCase()))
-    .map(([, directory = '']) => path.join(directory, 'Google/Chrome/Application/chrome.exe'));
+    .flatMap((directory: string) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
+  const windowsPaths = WINDOWS_DIRECTORY_VARIABLES.flatMap((name) => process.env[name] ?? []).map(
+    (directory: string) => path.join(directory, 'Google/Chrome/Application/chrome.exe'),
+  );
   return [...searchPaths, ...MACOS_PATHS, ...windowsPaths];
 }
 
@@ -74,7 +73,7 @@ export function findChromium(): string {
 export function launchChromium(extraArguments: string[] = []): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
-    args: [...NO_TRAFFIC_ARGUMENTS, ...extraArguments],
+    args: [...BASE_ARGUMENTS, ...extraArguments],
     ignoreDefaultArgs: ['--disable-popup-blocking'],
   });
 }

@@ -11,7 +11,7 @@ test('refuses an engine connection from another origin', async ({ preview }) => 
 });
 
 test.describe('in a desktop window, where the frame is scaled down', () => {
-  test.use({ viewport: { width: 1280, height: 720 }, permissions: ['clipboard-write'] });
+  test.use({ viewport: { width: 1280, height: 720 } });
 
   test('forwards a click, typing and a paste to the page', async ({ app, page }) => {
     await app.launchUnlocked();

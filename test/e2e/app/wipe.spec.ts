@@ -75,9 +75,8 @@ for (const { name, sessionTimeoutSec, triggerWipe } of WIPE_TRIGGERS) {
   });
 }
 
-test('clears text that was copied from a page', async ({ app, context, page }) => {
+test('clears text that was copied from a page', async ({ app, page }) => {
   const readClipboard = () => page.evaluate(() => navigator.clipboard.readText());
-  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await app.launchUnlocked();
   await app.openSite('coast.test/packing');
   await app.getWebView().press('ControlOrMeta+a');

@@ -65,13 +65,12 @@ export class AppDriver {
     const storage = new FakeKeyValueStorage();
     await writeSettings(storage, { ...DEFAULT_SETTINGS, onboarded: true, ...settings });
     await writeLockRecord(storage, await createLockRecord(new NodeCryptoProvider(), TEST_PIN));
-    await this.page.addInitScript(
-      (items) => {
-        if (localStorage.length === 0) items.forEach((item) => localStorage.setItem(...item));
-      },
+    const seedScript = await this.page.addInitScript(
+      (items) => items.forEach((item) => localStorage.setItem(...item)),
       [...storage.items],
     );
     await this.page.goto(this.preview.url);
+    await seedScript.dispose();
   }
 
   async launchUnlocked(settings: Partial<Settings> = {}) {
