@@ -38,7 +38,9 @@ const tabReducers = {
   tabSelected: createTabReducer(activateTab),
   tabClosed: createTabReducer(removeTab),
   /** The user started a load, with an address or with a link or button (`typedUrl` null). */
-  userNavigated: createTabReducer<Pick<Tab, 'typedUrl'>>((_state, tab, { typedUrl }) => {
+  userNavigated: createTabReducer<Pick<Tab, 'typedUrl'>>((state, tab, { typedUrl }) => {
+    // With neither an error nor a load, a failed view would show as a blank tab.
+    if (tab.viewState === 'failed') startLoad(state, tab);
     tab.typedUrl = typedUrl;
     tab.navigation = null;
     tab.error = null;
@@ -80,10 +82,10 @@ const tabReducers = {
     },
   ),
   loadFinished: createTabReducer((_state, tab) => endLoad(tab)),
-  loadFailed: createTabReducer((state, tab) => {
+  loadFailed: createTabReducer<{ isPageIntact?: boolean }>((state, tab, { isPageIntact }) => {
     endLoad(tab);
     if (tab.viewState === 'empty') removeFailedView(state, tab);
-    else tab.viewState = 'failed';
+    else if (!isPageIntact) tab.viewState = 'failed';
   }),
   errorShown: createTabReducer<{ error: NavigationError }>((state, tab, { error }) => {
     showError(tab, error);

@@ -164,6 +164,31 @@ describe('"No connection"', () => {
     expect(browser.getInitialUrls()).toEqual(['https://a.test/next']);
   });
 
+  it('goes back through the history if the engine shows its own error page', () => {
+    const view = browser.openPage('a.test');
+    view.failLoad('offline', 'https://b.test/');
+    view.emitEvent({ type: 'pageInfoChanged', title: '', canGoBack: true, canGoForward: false });
+
+    browser.dispatch(goBack());
+
+    expect(view.commands).toEqual([{ type: 'goBack' }]);
+    expect(browser.getDisplay().content).toBe('loading');
+  });
+
+  it('goes back to an intact page without reloading it', () => {
+    const view = browser.openPage('a.test');
+    view.emitEvent({
+      type: 'loadFailed',
+      url: 'https://b.test/',
+      reason: 'offline',
+      isPageIntact: true,
+    });
+
+    browser.dispatch(goBack());
+
+    expect(browser.getDisplay()).toMatchObject({ content: 'page', url: 'https://a.test/' });
+  });
+
   it('goes back to a blank tab if the earlier page fails too', () => {
     browser.openPage('a.test').failLoad('offline', 'https://b.test/');
     browser.dispatch(goBack());

@@ -40,9 +40,12 @@ function handleCommit(viewKey: string, tab: Tab, event: EventOfType<'committed'>
   };
 }
 
-function handleLoadFailure(tab: Tab, { url, reason }: EventOfType<'loadFailed'>): AppThunk {
+function handleLoadFailure(
+  tab: Tab,
+  { url, reason, isPageIntact }: EventOfType<'loadFailed'>,
+): AppThunk {
   return (dispatch, getState) => {
-    dispatch(browserActions.loadFailed({ tabId: tab.id }));
+    dispatch(browserActions.loadFailed({ tabId: tab.id, isPageIntact }));
     if (tab.error) return;
     const { httpAllowedHosts } = getState().session;
     const step = { type: 'failure', url, reason } as const;

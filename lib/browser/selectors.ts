@@ -56,7 +56,9 @@ export function selectLoadProgress(state: RootState): number | null {
 /** Where Back leads from the selected tab, or null if it leads nowhere. */
 export function selectBackTarget(state: RootState): 'lastPage' | 'history' | 'opener' | null {
   const tab = selectSelectedTab(state);
-  if (tab.error || tab.viewState === 'failed') return 'lastPage';
+  // The engine's error page is a history entry, so going back from it keeps the tab's history.
+  if (tab.viewState === 'failed') return tab.canGoBack ? 'history' : 'lastPage';
+  if (tab.error) return 'lastPage';
   if (tab.canGoBack) return 'history';
   return tab.openerId === null ? null : 'opener';
 }

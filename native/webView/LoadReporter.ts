@@ -26,9 +26,9 @@ export class LoadReporter {
     this.emitEvent({ type: 'loadFinished' });
   }
 
-  failLoad(url: string, reason: FailureReason) {
+  failLoad(url: string, reason: FailureReason, options?: { isPageIntact: boolean }) {
     this.isLoading = false;
-    this.emitEvent({ type: 'loadFailed', url, reason });
+    this.emitEvent({ type: 'loadFailed', url, reason, ...options });
   }
 
   updatePageInfo(changes: Partial<PageInfo>) {

@@ -1,3 +1,4 @@
+import { removeFragment } from '@/lib/browser/webUrl';
 import type { NetworkFailure } from '@/lib/browser/webView';
 
 import type { Engine, LoadHandlers } from './engine';
@@ -15,10 +16,6 @@ function getNetworkFailure(code: number, description: string): NetworkFailure {
   if (/^net::ERR_(CERT|SSL_PINNED_KEY|SSL_SERVER_CERT)/.test(description)) return 'certificate';
   if (/^net::ERR_(SSL_|EMPTY_RESPONSE)/.test(description)) return 'connection';
   return FAILURES_BY_ERROR_CODE[code] ?? 'other';
-}
-
-function removeFragment(url: string): string {
-  return url.replace(/#.*/, '');
 }
 
 function createLoadHandlers(reporter: LoadReporter): LoadHandlers {

@@ -96,7 +96,10 @@ it.each([
 ])('reports error %d as %s, for the pending URL', (code, reason) => {
   startLoad(NEXT_URL);
   failLoad(code);
-  expect(view.getLoadEvents()).toEqual([STARTED, { type: 'loadFailed', url: NEXT_URL, reason }]);
+  expect(view.getLoadEvents()).toEqual([
+    STARTED,
+    { type: 'loadFailed', url: NEXT_URL, reason, isPageIntact: true },
+  ]);
 });
 
 it("reports a failure for the redirect's target", () => {

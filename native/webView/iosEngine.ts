@@ -47,7 +47,9 @@ function createLoadHandlers(reporter: LoadReporter): LoadHandlers {
       onLoadProgress: ({ nativeEvent }) => reporter.reportProgress(nativeEvent.progress),
       // The error's own `url` is that of the previous page.
       onError({ nativeEvent }) {
-        reporter.failLoad(pendingUrl, FAILURES_BY_ERROR_CODE[nativeEvent.code] ?? 'other');
+        const reason = FAILURES_BY_ERROR_CODE[nativeEvent.code] ?? 'other';
+        // WKWebView has no error page of its own.
+        reporter.failLoad(pendingUrl, reason, { isPageIntact: true });
       },
     },
 
