@@ -84,11 +84,14 @@ describe('owner verification', () => {
     expect(store.getState().session.isOwnerVerified).toBe(false);
   });
 
-  it('survives leaving for the save dialog', async () => {
+  it.each([
+    [29_999, true],
+    [30_000, false],
+  ])('after %i ms in the save dialog is %s', async (elapsedMs, expectedValue) => {
     const { store, services } = await launchAppWithTimeout(60);
     store.dispatch(externalSaveDialogOpened());
-    await leaveAndReturn(services, 1000);
-    expect(store.getState().session.isOwnerVerified).toBe(true);
+    await leaveAndReturn(services, elapsedMs);
+    expect(store.getState().session.isOwnerVerified).toBe(expectedValue);
   });
 
   it('ends on leaving if the save dialog belongs to an ended session', async () => {
