@@ -11,6 +11,8 @@ export default defineConfig({
   workers: 2,
   reporter: 'list',
   use: {
+    // Playwright resets storage and init scripts between tests, and keeps the renderer.
+    reuseContext: true,
     launchOptions: {
       executablePath: findChromium(),
       args: [
@@ -23,7 +25,7 @@ export default defineConfig({
   projects: [
     // `--no-deps` skips the export and tests the previous one.
     { name: 'export', testMatch: 'export.setup.ts', timeout: 600_000 },
-    { name: 'pageScripts', testDir: 'test/e2e/pageScripts', use: { reuseContext: true } },
+    { name: 'pageScripts', testDir: 'test/e2e/pageScripts' },
     {
       name: 'app',
       testDir: 'test/e2e/app',
@@ -33,6 +35,8 @@ export default defineConfig({
       use: {
         viewport: { width: 390, height: 844 },
         actionTimeout: 15_000,
+        permissions: ['clipboard-read', 'clipboard-write'],
+        contextOptions: { reducedMotion: 'reduce' },
       },
     },
   ],

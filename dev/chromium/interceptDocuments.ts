@@ -17,7 +17,7 @@ export function interceptDocuments(cdp: CDPSession, mainFrameId: string, host: V
     }
     const { protocol, hostname } = new URL(url);
     if (!isMainFrame || protocol !== 'http:' || host.isHttpAllowed(hostname)) return true;
-    host.emitEvent({ type: 'loadFailed', url, reason: 'httpBlocked' });
+    host.emitEvent({ type: 'loadFailed', url, reason: 'httpBlocked', isPageIntact: true });
     return false;
   }
 

@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { test as baseTest, expect } from '@playwright/test';
 
 import messages from '@/data/locales/en.json';
 
@@ -7,7 +7,7 @@ import { type Preview, startPreview } from '../preview/startPreview';
 
 export { expect, messages };
 
-export const test = baseTest.extend<{ app: AppDriver }, { preview: Preview; workerPage: Page }>({
+export const test = baseTest.extend<{ app: AppDriver }, { preview: Preview }>({
   preview: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
     async ({}, provideFixture) => {
@@ -17,28 +17,6 @@ export const test = baseTest.extend<{ app: AppDriver }, { preview: Preview; work
     },
     { scope: 'worker' },
   ],
-
-  // A worker's tests share one page, which keeps the compiled bundle from launch to launch.
-  workerPage: [
-    async ({ browser }, provideFixture) => {
-      const permissions = ['clipboard-read', 'clipboard-write'];
-      await provideFixture(await browser.newPage({ permissions, reducedMotion: 'reduce' }));
-    },
-    { scope: 'worker' },
-  ],
-
-  page: async ({ workerPage: page, preview, viewport }, provideFixture) => {
-    if (viewport) await page.setViewportSize(viewport);
-    await provideFixture(page);
-    page.removeAllListeners();
-    await page.goto('about:blank');
-    const cdp = await page.context().newCDPSession(page);
-    await cdp.send('Storage.clearDataForOrigin', {
-      origin: preview.url,
-      storageTypes: 'local_storage,indexeddb',
-    });
-    await cdp.detach();
-  },
 
   app: async ({ page, preview }, provideFixture) => {
     const uncaughtErrors: Error[] = [];
