@@ -167,16 +167,22 @@ describe('an external save dialog', () => {
     fileStore.isSaveDialogExternal = true;
   });
 
-  it('leads to a copy within the timeout', async () => {
-    await confirmAfter(59_999);
+  it('leads to a copy within 30 s', async () => {
+    await confirmAfter(29_999);
 
     expectCompleteCopy();
   });
 
-  it('keeps the listing within the timeout', async () => {
-    await confirmAfter(59_999);
+  it('keeps the listing within 30 s', async () => {
+    await confirmAfter(29_999);
 
     expect(selectVaultItem(app.store.getState(), itemId)?.displayName).toBe('ticket.pdf');
+  });
+
+  it('drops the listing after 30 s', async () => {
+    await confirmAfter(30_000);
+
+    expect(selectVaultItem(app.store.getState(), itemId)).toBeUndefined();
   });
 
   it('exempts no later background event from owner verification', async () => {
