@@ -4,9 +4,9 @@ export const FONT_FAMILIES = {
   800: 'Geologica_800ExtraBold',
 } as const;
 
-export type FontWeight = keyof typeof FONT_FAMILIES;
+type FontWeight = keyof typeof FONT_FAMILIES;
 
-export interface TextRole {
+interface TextRole {
   fontSize: number;
   lineHeight: number;
   fontWeight: FontWeight;
@@ -44,5 +44,5 @@ export const SYSTEM_FONT_LINE_HEIGHT_RATIO = 1.5;
 
 export const MAX_FONT_SCALE = 2;
 
-/** The largest text scale inside controls whose size is fixed, such as the toolbar and keypad. */
+/** The largest text scale inside controls whose size is fixed, such as the toolbar and badges. */
 export const MAX_CONTROL_FONT_SCALE = 1.4;

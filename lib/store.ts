@@ -19,7 +19,7 @@ import { vaultReducers } from './vault/vaultReducers';
 import { createVaultRuntime, type VaultRuntime } from './vault/vaultRuntime';
 
 /** The thunks' extra argument: the services, and the objects that cannot be Redux state. */
-export interface ThunkContext extends Services {
+interface ThunkContext extends Services {
   /** The mounted web views, by tab id. */
   webViews: Map<string, WebViewHandle>;
   vault: VaultRuntime;

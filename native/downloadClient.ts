@@ -1,14 +1,13 @@
 import { Platform } from 'react-native';
 import * as v from 'valibot';
 
+import { removeFragment } from '@/lib/browser/webUrl';
 import { NetworkError, type DownloadClient } from '@/lib/vault/vaultServices';
 import DownloadStreamModule, { type ResponseHead } from '@/modules/download-stream';
 import WebSessionModule from '@/modules/web-session';
 
 import { buildCookieHeader } from './cookieHeader';
-
-/** What a browser's URL may contain after the host, and RFC 3986 does not allow. */
-const NON_URI_CHARACTER_PATTERN = /[^\w\-.~!$&'()*+,;=:@/?%]|%(?![\da-f]{2})/gi;
+import { escapeForFoundation } from './escapeForFoundation';
 
 const nativeErrorSchema = v.object({ code: v.picklist(['certificate', 'connection', 'offline']) });
 
@@ -16,12 +15,6 @@ let nextRequestId = 0;
 
 function throwNetworkError(error: unknown): never {
   throw new NetworkError(v.is(nativeErrorSchema, error) ? error.code : 'other');
-}
-
-/** Given one such character, Foundation escapes the URL itself, existing escapes included. */
-function escapeForFoundation(url: string): string {
-  const { origin, pathname, search } = new URL(url);
-  return origin + (pathname + search).replace(NON_URI_CHARACTER_PATTERN, encodeURIComponent);
 }
 
 async function getCookieHeader(sessionId: string, url: string): Promise<string | null> {
@@ -55,7 +48,7 @@ export const downloadClient: DownloadClient = {
     if (signal.aborted) throw new NetworkError('other');
 
     const requestId = nextRequestId++;
-    const requestUrl = Platform.OS === 'ios' ? escapeForFoundation(url) : url;
+    const requestUrl = Platform.OS === 'ios' ? escapeForFoundation(removeFragment(url)) : url;
     function closeRequest() {
       signal.removeEventListener('abort', closeRequest);
       DownloadStreamModule.closeRequest(requestId);

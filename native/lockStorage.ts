@@ -18,7 +18,7 @@ const secureStorage: KeyValueStorage = {
 
 /**
  * On Android, expo-secure-store reports a write that reached memory but not the disk as a success,
- * so a restart would refund PIN attempts. A deletion commits the same file, and reports a failure.
+ * so a restart would lower failedAttempts. A deletion commits the same file, and can reject.
  */
 async function commitItem(key: string, value: string): Promise<void> {
   const previousValue = await secureStorage.getItem(key);

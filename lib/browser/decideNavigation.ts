@@ -1,5 +1,5 @@
 import { isSameHost, parseWebUrl, removeFragment } from './webUrl';
-import type { NetworkFailure } from './webView';
+import type { LoadFailure } from './webView';
 
 /** An upgrade starts a new load, so the engine's own redirect limit does not end a chain of them. */
 export const MAX_UPGRADE_COUNT = 10;
@@ -9,7 +9,7 @@ export type NavigationSource = 'typed' | 'typedWithoutScheme' | 'tappedLink' | '
 
 export type NavigationStep =
   | { type: 'request'; url: string; source: NavigationSource }
-  | { type: 'failure'; url: string; reason: NetworkFailure | 'httpBlocked' };
+  | { type: 'failure'; url: string; reason: LoadFailure };
 
 /** What the policy remembers between a request and its redirects or its failure. */
 export interface Navigation {

@@ -8,7 +8,7 @@ import { sanitizeLine, sanitizeParagraphs } from './untrustedText';
 import { parseWebUrl } from './webUrl';
 import type { DialogResponse, PageDialog } from './webView';
 
-export const MAX_DIALOG_TEXT_LENGTH = 2000;
+const MAX_DIALOG_TEXT_LENGTH = 2000;
 export const MAX_QUEUED_DIALOG_COUNT = 10;
 
 const DISMISSAL: DialogResponse = { isAccepted: false };

@@ -1,5 +1,8 @@
 export const CONTROL_CHARACTERS = /[\u0000-\u001f\u007f-\u009f\u2028\u2029]+/g;
 export const BIDI_CONTROLS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+// Soft hyphen, zero-width space, word joiner and byte-order mark. Persian and emoji need the
+// joiners U+200C and U+200D, so those do not match.
+export const INVISIBLE_MARKS = /[\u00ad\u200b\u2060\ufeff]/g;
 const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
 
 /** Replaces each lone surrogate with U+FFFD. */

@@ -1,7 +1,7 @@
 // The subpath selects the package rather than Node's deprecated module of the same name.
 import { toASCII } from 'punycode/punycode.js';
 
-export const MAX_HOSTNAME_LENGTH = 253;
+const MAX_HOSTNAME_LENGTH = 253;
 const ASCII_HOSTNAME = /^([a-z0-9_.-]+|\[[0-9a-f:]+\])$/;
 
 function parseUrl(text: string): URL | null {

@@ -15,6 +15,9 @@ export type NetworkFailure =
   | 'connection'
   | 'other';
 
+/** `httpBlocked`: native code refused an HTTP request that skipped `onNavigationRequest`. */
+export type LoadFailure = NetworkFailure | 'httpBlocked';
+
 export interface PageDialog {
   id: string;
   type: 'alert' | 'confirm' | 'prompt' | 'httpAuth';
@@ -42,16 +45,8 @@ export type WebViewEvent =
   /** The document at `url` is on screen. Same-document history changes emit it too. */
   | { type: 'committed'; url: string }
   | { type: 'loadFinished' }
-  /**
-   * `httpBlocked`: native code refused an HTTP request that skipped `onNavigationRequest`.
-   * Unless `isPageIntact`, the engine's own error page can replace the last document.
-   */
-  | {
-      type: 'loadFailed';
-      url: string;
-      reason: NetworkFailure | 'httpBlocked';
-      isPageIntact?: boolean;
-    }
+  /** Unless `isPageIntact`, the engine's own error page can replace the last document. */
+  | { type: 'loadFailed'; url: string; reason: LoadFailure; isPageIntact?: boolean }
   /** `progress` runs from 0 to 1. */
   | { type: 'progressChanged'; progress: number }
   | { type: 'pageInfoChanged'; title: string; canGoBack: boolean; canGoForward: boolean }

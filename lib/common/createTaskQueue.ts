@@ -1,3 +1,5 @@
+import { ignoreError } from './ignoreError';
+
 export type TaskQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that runs tasks one at a time, in call order. A rejection stops no other. */
@@ -5,7 +7,7 @@ export function createTaskQueue(): TaskQueue {
   let lastTask: Promise<unknown> = Promise.resolve();
   return (task) => {
     const result = lastTask.then(task);
-    lastTask = result.catch(() => undefined);
+    lastTask = result.catch(ignoreError);
     return result;
   };
 }

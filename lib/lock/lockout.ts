@@ -1,3 +1,4 @@
+import { ignoreError } from '@/lib/common/ignoreError';
 import type { AppThunk } from '@/lib/store';
 
 import { getLockoutDurationMs } from './getLockoutDurationMs';
@@ -40,6 +41,6 @@ export function endExpiredLockout(): AppThunk<Promise<void>> {
     const { pinLength, lockoutUntil } = getState().lock;
     if (lockoutUntil === null || isLockedOut(lockoutUntil, clock.getMonotonicMs())) return;
     dispatch(lockRecordChanged({ pinLength, lockoutUntil: null }));
-    await dispatch(refreshLockout()).catch(() => undefined);
+    await dispatch(refreshLockout()).catch(ignoreError);
   };
 }

@@ -20,7 +20,7 @@ function checkPinAttempt(pin: string): AppThunk<Promise<PinResult>> {
       return 'lockedOut';
     }
 
-    // Stored before the check, so terminating the process does not refund the attempt.
+    // Stored before the check, so terminating the process does not undo the increment.
     const failedRecord = addFailedAttempt(record, clock.getMonotonicMs());
     await writeLockRecord(lockStorage, failedRecord);
     if (!(await isCorrectPin(crypto, pin, record))) {

@@ -4,7 +4,7 @@ import type { BrowserNotice } from '@/lib/browser/browserNotice';
 import { sessionReset } from '@/lib/session/sessionSlice';
 import type { VaultNotice } from '@/lib/vault/vaultNotice';
 
-/** A short message at the bottom of the screen. A borrower can see it, so it names no file. */
+/** A short message. It is shown without owner verification, so it names no file. */
 export type Notice =
   BrowserNotice | VaultNotice | { type: 'settingNotSaved' | 'pinChanged' | 'biometricsNotEnabled' };
 

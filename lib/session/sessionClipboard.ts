@@ -1,16 +1,17 @@
+import { ignoreError } from '@/lib/common/ignoreError';
 import type { AppThunk } from '@/lib/store';
 
 import { clipboardCleared, contentCopied } from './sessionSlice';
 
 /** Present while the clipboard holds a copy, so the wipe at the next launch clears it too. */
-export const COPY_FLAG_KEY = 'hasCopiedContent';
+const COPY_FLAG_KEY = 'hasCopiedContent';
 
 export function recordCopy(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { settingsStorage, enqueueWipe }) => {
     dispatch(contentCopied());
     // Queued behind a running wipe, which would remove the flag. If the write fails, copyCount
     // still covers every wipe in this process.
-    await enqueueWipe(() => settingsStorage.setItem(COPY_FLAG_KEY, 'true')).catch(() => undefined);
+    await enqueueWipe(() => settingsStorage.setItem(COPY_FLAG_KEY, 'true')).catch(ignoreError);
   };
 }
 

@@ -32,8 +32,3 @@ async function abortOperations(operations: Operation[]): Promise<void> {
   operations.forEach(({ controller }) => controller.abort());
   await Promise.allSettled(operations.map(({ completion }) => completion));
 }
-
-/** React Native's AbortSignal has no `throwIfAborted` method. */
-export function throwIfAborted(signal: AbortSignal): void {
-  if (signal.aborted) throw new Error('The operation was aborted');
-}

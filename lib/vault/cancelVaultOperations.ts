@@ -1,6 +1,5 @@
+import { ignoreError } from '@/lib/common/ignoreError';
 import type { AppThunk } from '@/lib/store';
-
-import { ignoreError } from './ignoreError';
 
 /**
  * Aborts downloads, viewers and running exports before it returns. The promise never rejects, and

@@ -1,7 +1,7 @@
+import { throwIfAborted } from '@/lib/common/throwIfAborted';
 import type { AppThunk } from '@/lib/store';
 
 import { createProgressCounter } from './createProgressCounter';
-import { throwIfAborted } from './OperationRegistry';
 import type { ChunkHandler } from './storage/readBlob';
 import type { ReadableItem } from './vaultItem';
 import type { FileWriter } from './vaultServices';

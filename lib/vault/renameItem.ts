@@ -4,7 +4,7 @@ import { parseNameInput, type NameInputFailure } from './fileNames/parseNameInpu
 import { loadReadableItem, loadVault } from './loadVault';
 import { getStorageFailure, type StorageFailure } from './storage/storageError';
 
-export type RenameResult = 'renamed' | NameInputFailure | StorageFailure;
+type RenameResult = 'renamed' | NameInputFailure | StorageFailure;
 
 /** Shows no notice: the form keeps `input` and shows the result beside it. */
 export function renameItem(itemId: string, input: string): AppThunk<Promise<RenameResult>> {

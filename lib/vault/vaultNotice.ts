@@ -10,7 +10,6 @@ export interface FailureNotice {
   type: DownloadFailure | StorageFailure;
 }
 
-/** A notice never holds a file name. */
 export type VaultNotice =
   | { type: 'downloadSaved'; itemId: string }
   | { type: 'exportSaved' }

@@ -1,6 +1,5 @@
-import type { WebViewEvent } from '@/lib/browser/webView';
+import type { LoadFailure, WebViewEvent } from '@/lib/browser/webView';
 
-type FailureReason = Extract<WebViewEvent, { type: 'loadFailed' }>['reason'];
 type PageInfo = Omit<Extract<WebViewEvent, { type: 'pageInfoChanged' }>, 'type'>;
 
 /** Gives each load one start and one end, however many signals the engine sends for them. */
@@ -26,7 +25,7 @@ export class LoadReporter {
     this.emitEvent({ type: 'loadFinished' });
   }
 
-  failLoad(url: string, reason: FailureReason, options?: { isPageIntact: boolean }) {
+  failLoad(url: string, reason: LoadFailure, options?: { isPageIntact: boolean }) {
     this.isLoading = false;
     this.emitEvent({ type: 'loadFailed', url, reason, ...options });
   }

@@ -8,7 +8,7 @@ import type { Engine } from './engine';
 import { LoadReporter } from './LoadReporter';
 import type { PendingDialogs } from './PendingDialogs';
 
-export interface LibraryCallbacks extends LibraryProps {
+interface LibraryCallbacks extends LibraryProps {
   onExtensionEvent(event: NativeSyntheticEvent<{ json: string }>): void;
 }
 

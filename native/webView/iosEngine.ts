@@ -1,5 +1,6 @@
 import type { NetworkFailure } from '@/lib/browser/webView';
 
+import { escapeForFoundation } from '../escapeForFoundation';
 import type { Engine, LoadHandlers } from './engine';
 import type { LoadReporter } from './LoadReporter';
 
@@ -19,15 +20,6 @@ const FAILURES_BY_ERROR_CODE: Record<number, NetworkFailure> = {
   [-1203]: 'certificate', // ServerCertificateHasUnknownRoot
   [-1204]: 'certificate', // ServerCertificateNotYetValid
 };
-
-const RFC_3986_INVALID_CHARACTER = /[[\\\]^`{|}]|%(?![\da-f]{2})/gi;
-
-/** If a URL has one invalid character, NSURL also encodes the `%` of its existing escapes. */
-function encodeUrl(url: string): string {
-  const pathIndex = url.indexOf('/', url.indexOf('//') + 2);
-  const pathAndQuery = url.slice(pathIndex).replace(RFC_3986_INVALID_CHARACTER, encodeURIComponent);
-  return url.slice(0, pathIndex) + pathAndQuery;
-}
 
 function createLoadHandlers(reporter: LoadReporter): LoadHandlers {
   let pendingUrl = '';
@@ -83,6 +75,6 @@ export const iosEngine: Engine = {
     mediaCapturePermissionGrantType: 'deny',
   },
   hasSharedRenderer: false,
-  encodeUrl,
+  encodeUrl: escapeForFoundation,
   createLoadHandlers,
 };

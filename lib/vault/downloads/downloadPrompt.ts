@@ -1,7 +1,7 @@
+import { throwIfAborted } from '@/lib/common/throwIfAborted';
 import { selectCanLoadPages } from '@/lib/session/sessionSlice';
 import type { AppThunk, RootState } from '@/lib/store';
 
-import { throwIfAborted } from '../OperationRegistry';
 import {
   downloadEnded,
   promptChanged,
@@ -9,7 +9,7 @@ import {
   type DownloadPrompt,
 } from './downloadsSlice';
 
-/** A request during another prompt is dropped, so a page cannot pile up prompts or connections. */
+/** A request during another prompt is dropped, which bounds the prompts and idle connections. */
 export function selectCanOpenPrompt(state: RootState): boolean {
   return selectCanLoadPages(state) && selectDownloadPrompt(state) === null;
 }

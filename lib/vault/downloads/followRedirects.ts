@@ -1,9 +1,9 @@
 import { decideNavigation, type Navigation } from '@/lib/browser/decideNavigation';
 import type { NetworkFailure } from '@/lib/browser/webView';
+import { throwIfAborted } from '@/lib/common/throwIfAborted';
 import type { AppThunk } from '@/lib/store';
 
 import { decodeHeaderBytes } from '../fileNames/headerEncodings';
-import { throwIfAborted } from '../OperationRegistry';
 import { NetworkError, type DownloadResponse } from '../vaultServices';
 import { DownloadError } from './downloadError';
 import type { DownloadContext } from './downloadSource';

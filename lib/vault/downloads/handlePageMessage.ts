@@ -12,7 +12,7 @@ import { runDownload } from './runDownload';
 
 type PageFile = Extract<PageDownload, { type: 'file' }>;
 
-interface PageMessage {
+interface TabMessage {
   tabId: string;
   pageUrl: string;
   /** Untrusted. */
@@ -31,7 +31,7 @@ function createReader(
 }
 
 function downloadPageFile(
-  { tabId, pageUrl }: PageMessage,
+  { tabId, pageUrl }: TabMessage,
   pageFile: PageFile,
 ): AppThunk<Promise<void>> {
   return (dispatch, _getState, { vault: { tabIdsByFileReader } }) => {
@@ -52,7 +52,7 @@ function downloadPageFile(
 }
 
 /** Handles a page script's download offer, or a chunk of an accepted one. It never rejects. */
-export function handlePageMessage(message: PageMessage): AppThunk<Promise<void>> {
+export function handlePageMessage(message: TabMessage): AppThunk<Promise<void>> {
   return async (dispatch, getState, { vault }) => {
     const { tabId, data } = message;
     const download = parsePageDownload(data);

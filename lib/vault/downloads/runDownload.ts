@@ -1,11 +1,11 @@
 import { createRandomId } from '@/lib/common/createRandomId';
+import { throwIfAborted } from '@/lib/common/throwIfAborted';
 import { noticeShown } from '@/lib/notices/noticeSlice';
 import { httpHostAllowed } from '@/lib/session/sessionSlice';
 import type { AppThunk } from '@/lib/store';
 
 import { createProgressCounter } from '../createProgressCounter';
 import { loadVault } from '../loadVault';
-import { throwIfAborted } from '../OperationRegistry';
 import { reportInterruption } from '../timeoutNotice';
 import { getDownloadFailure } from './downloadError';
 import { selectCanOpenPrompt, waitForAcceptance } from './downloadPrompt';

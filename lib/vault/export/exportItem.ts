@@ -1,10 +1,10 @@
+import { ignoreError } from '@/lib/common/ignoreError';
+import { throwIfAborted } from '@/lib/common/throwIfAborted';
 import { noticeShown } from '@/lib/notices/noticeSlice';
 import type { AppThunk } from '@/lib/store';
 
 import { decryptItemToFile } from '../decryptItem';
-import { ignoreError } from '../ignoreError';
 import { loadReadableItem } from '../loadVault';
-import { throwIfAborted } from '../OperationRegistry';
 import { rethrowWriteError } from '../storage/freeSpace';
 import { getStorageFailure } from '../storage/storageError';
 import { reportInterruption } from '../timeoutNotice';

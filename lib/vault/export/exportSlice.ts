@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { sessionReset } from '@/lib/session/sessionSlice';
 import type { RootState } from '@/lib/store';
 
-export type ExportState =
+type ExportState =
   | { status: 'idle' }
   | { status: 'choosingDestination' }
   /** The app locked while the save dialog was open. See `finishExport` and `cancelExport`. */

@@ -1,14 +1,13 @@
 import {
   BIDI_CONTROLS,
   CONTROL_CHARACTERS,
+  INVISIBLE_MARKS,
   replaceLoneSurrogates,
 } from '@/lib/browser/untrustedText';
 
 /** Below the file systems' 255, so that a save dialog can still append a counter. */
 export const MAX_FILE_NAME_BYTES = 240;
 
-// Persian and emoji need the joiners U+200C and U+200D, so those stay.
-const ZERO_WIDTH_PATTERN = /[\u00ad\u200b\u2060\ufeff]/g;
 const RESERVED_PATTERN = /["*/:<>?\\|]/g;
 // An extension has a letter, so a version number or a date is not one.
 const EXTENSION_PATTERN = /(\.tar)?\.\d?[a-z][a-z\d]{0,11}$/i;
@@ -24,7 +23,7 @@ export function sanitizeFileName(text: string): string {
   const visibleText = replaceLoneSurrogates(text)
     .normalize('NFC')
     .replace(BIDI_CONTROLS, '')
-    .replace(ZERO_WIDTH_PATTERN, '')
+    .replace(INVISIBLE_MARKS, '')
     .replace(CONTROL_CHARACTERS, ' ')
     .replace(RESERVED_PATTERN, '-');
   // From the first to the last character that is neither a dot nor white space.

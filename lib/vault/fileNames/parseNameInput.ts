@@ -3,7 +3,7 @@ import { getTypeForFileName } from './mimeTypes';
 
 export type NameInputFailure = 'nameEmpty' | 'nameTooLong';
 
-export type ParsedName = { failure: null; fileName: string } | { failure: NameInputFailure };
+type ParsedName = { failure: null; fileName: string } | { failure: NameInputFailure };
 
 /** Equal for `a.JPG` and `b.jpeg`. */
 function getFileFormat(fileName: string): string {

@@ -6,7 +6,7 @@ import { COMMAND_HANDLER_KEY, type FileCommand } from './protocol';
 export const READ_TIMEOUT_MS = 30_000;
 
 /** `unavailable`: the page has gone, or cannot read the file. */
-export type PageFileFailure = 'aborted' | 'invalidChunk' | 'timeout' | 'unavailable';
+type PageFileFailure = 'aborted' | 'invalidChunk' | 'timeout' | 'unavailable';
 
 export class PageFileError extends Error {
   constructor(readonly reason: PageFileFailure) {

@@ -1,7 +1,7 @@
 import { createRandomId } from '@/lib/common/createRandomId';
 import { createTaskQueue } from '@/lib/common/createTaskQueue';
+import { ignoreError } from '@/lib/common/ignoreError';
 
-import { ignoreError } from '../ignoreError';
 import type { ReadableItem, VaultItem } from '../vaultItem';
 import type { BlobServices } from './blobFormat';
 import { readBlob, type ChunkHandler } from './readBlob';

@@ -2,7 +2,7 @@ import type { FileStore } from '../vaultServices';
 import { StorageError } from './storageError';
 
 /** Left free for a blob's header and tags, the index and the lock state. */
-export const RESERVED_BYTES = 4 * 1024 * 1024;
+const RESERVED_BYTES = 4 * 1024 * 1024;
 
 async function requireFreeSpace(fileStore: FileStore, byteCount: number): Promise<void> {
   if ((await fileStore.getFreeBytes()) < byteCount + RESERVED_BYTES) {

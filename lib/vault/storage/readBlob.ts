@@ -1,6 +1,7 @@
 import { fromByteArray } from 'base64-js';
 
-import { ignoreError } from '../ignoreError';
+import { ignoreError } from '@/lib/common/ignoreError';
+
 import type { FileReader, KeyStore } from '../vaultServices';
 import {
   CHUNK_BYTES,
@@ -21,7 +22,7 @@ const STORED_CHUNK_BYTES = CHUNK_BYTES + TAG_BYTES;
 
 export type ChunkHandler = (plaintext: Uint8Array) => void | Promise<void>;
 
-export interface OpenBlob {
+interface OpenBlob {
   /** `iv` is the nonce prefix and `authTag` is the tag of the final chunk, both in base64. */
   summary: BlobMetadata & { sizeBytes: number; iv: string; authTag: string };
   /** Passes each chunk on after authenticating it. The content is complete only if it resolves. */

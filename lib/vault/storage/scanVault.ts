@@ -6,7 +6,7 @@ import { isBlobError, type BlobFailure } from './storageError';
 import { getBlobFileName, getItemIds } from './vaultFileNames';
 import { readIndex, type IndexEntry, type VaultIndex } from './vaultIndex';
 
-export interface VaultScan {
+interface VaultScan {
   index: VaultIndex;
   /** What the index should hold. */
   entries: IndexEntry[];

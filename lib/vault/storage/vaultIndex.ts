@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
+import { ignoreError } from '@/lib/common/ignoreError';
 import { parseJson } from '@/lib/common/parseJson';
 
-import { ignoreError } from '../ignoreError';
 import { blobMetadataSchema, type BlobServices } from './blobFormat';
 import { readBlob } from './readBlob';
 import { isBlobError, StorageError } from './storageError';

@@ -1,4 +1,5 @@
-import { ignoreError } from '../ignoreError';
+import { ignoreError } from '@/lib/common/ignoreError';
+
 import type { FileWriter } from '../vaultServices';
 import {
   CHUNK_BYTES,

@@ -1,12 +1,12 @@
 import { createRandomId } from '@/lib/common/createRandomId';
+import { ignoreError } from '@/lib/common/ignoreError';
+import { throwIfAborted } from '@/lib/common/throwIfAborted';
 import type { AppThunk } from '@/lib/store';
 
 import { decryptItem, decryptItemToFile, type Decryption } from '../decryptItem';
 import { getExtensionForType } from '../fileNames/mimeTypes';
 import { getFileKind } from '../getFileKind';
-import { ignoreError } from '../ignoreError';
 import { loadReadableItem } from '../loadVault';
-import { throwIfAborted } from '../OperationRegistry';
 import { writeWithSpaceCheck } from '../storage/freeSpace';
 import { getStorageFailure } from '../storage/storageError';
 import { viewerChanged } from '../vaultSlice';

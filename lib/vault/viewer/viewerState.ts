@@ -3,7 +3,7 @@ import type { StorageFailure } from '../storage/storageError';
 /** Text is held in memory, so a larger file can only be exported. */
 export const MAX_TEXT_BYTES = 20_000_000;
 
-export type UnsupportedReason = 'fileType' | 'textEncoding' | 'textTooLarge';
+type UnsupportedReason = 'fileType' | 'textEncoding' | 'textTooLarge';
 
 export type ViewerState =
   /** `progress` runs from 0 to 1. */
