@@ -49,7 +49,7 @@ export function mountLiveViews(store: AppStore): Map<LiveView, FakeWebView> {
   return mountedViews;
 }
 
-/** An unlocked app with web views but no screens. The helpers act on the selected tab. */
+/** An unlocked app with web views but no screens. Its functions act on the selected tab. */
 export async function launchBrowser() {
   const { store, services } = await launchUnlockedApp();
   const { dispatch, getState } = store;

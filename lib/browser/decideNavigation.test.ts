@@ -5,7 +5,7 @@ import {
   type NavigationSource,
   type NavigationStep,
 } from './decideNavigation';
-import type { NetworkFailure } from './webView';
+import type { LoadFailure } from './webView';
 
 const HTTP_URL = 'http://a.test/page';
 const HTTPS_URL = 'https://a.test/page';
@@ -14,7 +14,7 @@ function createRequest(url: string, source: NavigationSource = 'link'): Navigati
   return { type: 'request', url, source };
 }
 
-function createFailure(reason: NetworkFailure | 'httpBlocked', url = HTTPS_URL): NavigationStep {
+function createFailure(reason: LoadFailure, url = HTTPS_URL): NavigationStep {
   return { type: 'failure', url, reason };
 }
 

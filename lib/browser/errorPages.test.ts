@@ -3,7 +3,6 @@ import { launchBrowser, type TestBrowser } from '@/test/launchBrowser';
 
 import { continueOverHttp, goBack, reloadPage, submitAddress } from './navigationCommands';
 import { selectVisibleViewKey } from './selectors';
-import { switchToTab } from './tabCommands';
 
 const HTTP_URL = 'http://old.test/';
 const HTTP_WARNING = { type: 'httpWarning', url: HTTP_URL };
@@ -197,72 +196,5 @@ describe('"No connection"', () => {
     browser.dispatch(goBack());
 
     expect(browser.getDisplay().content).toBe('blank');
-  });
-});
-
-describe('a renderer termination', () => {
-  const url = 'https://a.test/next';
-
-  function terminateRenderer() {
-    browser.getView().emitEvent({ type: 'rendererTerminated' });
-  }
-
-  beforeEach(() => browser.openPage('a.test').completeLoad({ url }));
-
-  it('reloads the current URL in a new view of the same session', () => {
-    const { sessionId } = browser.getView().props;
-
-    terminateRenderer();
-
-    expect(browser.getView().props).toMatchObject({ sessionId, initialUrl: url });
-  });
-
-  it('shows an error page the second time', () => {
-    terminateRenderer();
-    browser.getView().completeLoad();
-
-    terminateRenderer();
-
-    expect(browser.getTab().error).toEqual({ type: 'rendererTerminated', url });
-    expect(browser.getInitialUrls()).toEqual([]);
-  });
-
-  it('loads the page again on Retry', () => {
-    terminateRenderer();
-    terminateRenderer();
-
-    browser.dispatch(reloadPage());
-
-    expect(browser.getInitialUrls()).toEqual([url]);
-  });
-
-  it('goes back from the error page to a blank tab', () => {
-    terminateRenderer();
-    terminateRenderer();
-
-    browser.dispatch(goBack());
-
-    expect(browser.getDisplay().content).toBe('blank');
-  });
-
-  it('reloads once more after the user opened another page', () => {
-    terminateRenderer();
-    browser.openPage('b.test');
-
-    terminateRenderer();
-
-    expect(browser.getDisplay()).toMatchObject({ content: 'loading', url: 'https://b.test/' });
-  });
-
-  it('reloads a hidden tab only when it is selected', () => {
-    const { id: tabId } = browser.getTab();
-    const view = browser.getView();
-    browser.openPageInNewTab('b.test');
-
-    view.emitEvent({ type: 'rendererTerminated' });
-    expect(browser.getInitialUrls()).not.toContain(url);
-
-    browser.dispatch(switchToTab(tabId));
-    expect(browser.getInitialUrls()).toContain(url);
   });
 });

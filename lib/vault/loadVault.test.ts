@@ -20,17 +20,31 @@ it('lists the newest item first', async () => {
   expect(await listNames(app)).toEqual(['new.txt', 'old.txt']);
 });
 
-it('fails on a transient keystore error, and lists the items on the retry', async () => {
-  const app = await launchUnlockedApp();
-  await saveFile(app, 'a.txt');
-  app.services.keyStore.isAvailable = false;
+describe('a transient keystore error', () => {
+  async function launchAppWithFailedListing() {
+    const app = await launchUnlockedApp();
+    await saveFile(app, 'a.txt');
+    app.services.keyStore.isAvailable = false;
+    await app.store.dispatch(loadVault());
+    return app;
+  }
 
-  await app.store.dispatch(loadVault());
-  const failedListing = selectVaultListing(app.store.getState());
-  app.services.keyStore.isAvailable = true;
+  it('fails the listing', async () => {
+    const { store } = await launchAppWithFailedListing();
 
-  expect(failedListing).toEqual({ status: 'failed', reason: 'keyStoreUnavailable' });
-  expect(await listNames(app)).toEqual(['a.txt']);
+    expect(selectVaultListing(store.getState())).toEqual({
+      status: 'failed',
+      reason: 'keyStoreUnavailable',
+    });
+  });
+
+  it('does not affect the retry', async () => {
+    const app = await launchAppWithFailedListing();
+
+    app.services.keyStore.isAvailable = true;
+
+    expect(await listNames(app)).toEqual(['a.txt']);
+  });
 });
 
 it('drops the listing after a late unlock that does not verify the owner', async () => {

@@ -25,8 +25,9 @@ export class FakeAppLifecycle implements AppLifecycle {
 
   moveToBackground() {
     if (this.backgroundedAt !== null) return;
-    this.backgroundedAt = this.clock.getMonotonicMs();
-    this.backgroundListeners.emitEvent({ backgroundedAt: this.backgroundedAt });
+    const backgroundedAt = this.clock.getMonotonicMs();
+    this.backgroundedAt = backgroundedAt;
+    this.deliverEvent(() => this.backgroundListeners.emitEvent({ backgroundedAt }));
   }
 
   moveToForeground({ isSessionWiped = false } = {}) {
@@ -34,15 +35,16 @@ export class FakeAppLifecycle implements AppLifecycle {
     if (backgroundedAt === null) return;
     this.backgroundedAt = null;
     this.foregroundCount += 1;
-    this.foregroundListeners.emitEvent({
-      backgroundedAt,
-      foregroundCount: this.foregroundCount,
-      isSessionWiped,
-    });
+    const event = { backgroundedAt, foregroundCount: this.foregroundCount, isSessionWiped };
+    this.deliverEvent(() => this.foregroundListeners.emitEvent(event));
   }
 
   /** Returns false if no listener consumed the press, in which case Android finishes the activity. */
   pressBack(): boolean {
     return this.backListeners.some((listener) => listener());
+  }
+
+  protected deliverEvent(emitEvent: () => void) {
+    emitEvent();
   }
 }

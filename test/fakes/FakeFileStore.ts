@@ -7,7 +7,7 @@ import type {
 
 type Directory = Map<string, Uint8Array>;
 
-export interface FakeSaveDialog {
+interface FakeSaveDialog {
   displayName: string;
   mimeType: string;
   /** Creates an empty file in `exportedFiles`. */

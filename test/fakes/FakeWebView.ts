@@ -1,14 +1,14 @@
 import type {
   DialogResponse,
+  LoadFailure,
   NavigationRequest,
-  NetworkFailure,
   PageDialog,
   WebViewEvent,
   WebViewHandle,
   WebViewProps,
 } from '@/lib/browser/webView';
 
-export type WebViewCommand =
+type WebViewCommand =
   | { type: 'loadUrl'; url: string }
   | { type: 'goBack' | 'goForward' | 'reload' | 'stopLoading' }
   | { type: 'evaluateScript'; source: string }
@@ -71,7 +71,7 @@ export class FakeWebView {
     this.emitEvent({ type: 'loadFinished' });
   }
 
-  failLoad(reason: NetworkFailure | 'httpBlocked', url = this.getRequestedUrl()) {
+  failLoad(reason: LoadFailure, url = this.getRequestedUrl()) {
     this.emitEvent({ type: 'loadStarted' });
     this.emitEvent({ type: 'loadFailed', url, reason });
   }

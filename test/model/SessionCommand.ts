@@ -12,7 +12,7 @@ export interface Action {
   name: string;
   /** Where the action is possible. The default is everywhere. */
   screens?: Screen[];
-  perform(model: SessionModel, device: Device): void | Promise<void>;
+  performAction(model: SessionModel, device: Device): void | Promise<void>;
 }
 
 /** How far the pending asynchronous work proceeds before the next action. */
@@ -36,7 +36,7 @@ export class SessionCommand implements AsyncCommand<SessionModel, Device> {
   }
 
   async run(model: SessionModel, device: Device): Promise<void> {
-    await this.action.perform(model, device);
+    await this.action.performAction(model, device);
     await flushPromises();
     checkInvariants(model, device);
 

@@ -7,7 +7,7 @@ export const VAULT_MARKER = 'vault-secret';
 
 const SESSION_MARKER_PATTERN = /session-secret-\d+/g;
 
-/** What the specification permits, derived from the actions of the person who holds the device. */
+/** The permitted states, derived from the actions of the person who holds the device. */
 export class SessionModel {
   /** Observed after each command. It selects the commands that can follow. */
   screen: Screen = 'verified';

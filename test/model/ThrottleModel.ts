@@ -3,7 +3,7 @@ import type { PinResult } from '@/lib/lock/verifyPin';
 
 import { OWNER_PIN } from '../launchApp';
 
-/** The shortest lockout that the specification permits after the observed results. */
+/** The shortest permitted lockout after the observed results. */
 export class ThrottleModel {
   lockoutUntilMs = 0;
   hasCheckedPinDuringLockout = false;

@@ -24,7 +24,7 @@ async function checkVaultContent(model: SessionModel, { services }: Device) {
 
 /** After any sequence, a relaunch and the PIN give a working browser and every file, intact. */
 export async function checkRecovery(model: SessionModel, device: Device): Promise<void> {
-  await terminateProcess.perform(model, device);
+  await terminateProcess.performAction(model, device);
   await device.process.scheduler.runAllTasks();
   checkInvariants(model, device);
 

@@ -16,7 +16,7 @@ export async function setUpDevice(platform: 'android' | 'ios') {
 
   await device.completeThunk(createFirstPin(OWNER_PIN));
   await device.completeThunk(enableBiometricUnlock('Enable'));
-  await startDownload('png').perform(model, device);
+  await startDownload('png').performAction(model, device);
   await device.process.scheduler.runAllTasks();
   return { model, device };
 }

@@ -47,14 +47,20 @@ it.each([301, 302, 303, 307, 308])(
   },
 );
 
-it('shows the host and name of the last hop, and keeps only its connection', async () => {
-  serveRedirect(FILE_URL, '//cdn.test/a.pdf');
-  serveFile('https://cdn.test/a.pdf');
+describe('a redirect to another host', () => {
+  beforeEach(async () => {
+    serveRedirect(FILE_URL, '//cdn.test/a.pdf');
+    serveFile('https://cdn.test/a.pdf');
+    await openPrompt(app);
+  });
 
-  await openPrompt(app);
+  it('shows the host and name of the last hop', () => {
+    expect(getPrompt()).toMatchObject({ host: 'cdn.test', file: { displayName: 'a.pdf' } });
+  });
 
-  expect(getPrompt()).toMatchObject({ host: 'cdn.test', file: { displayName: 'a.pdf' } });
-  expect(app.services.downloadClient.openConnections.size).toBe(1);
+  it('keeps only the connection of the last hop', () => {
+    expect(app.services.downloadClient.openConnections.size).toBe(1);
+  });
 });
 
 it('follows a Location header in raw UTF-8', async () => {
@@ -128,11 +134,16 @@ describe.each([
     expect(getRequestedUrls()).not.toContain(HTTP_URL);
   });
 
-  it('allows the host and saves the file after "Continue once" and "Save to vault"', async () => {
-    await acceptPrompt(app);
+  it('allows the host after "Continue once"', async () => {
     await acceptPrompt(app);
 
     expect(app.store.getState().session.httpAllowedHosts).toEqual(['files.test']);
+  });
+
+  it('saves the file after "Continue once" and "Save to vault"', async () => {
+    await acceptPrompt(app);
+    await acceptPrompt(app);
+
     expect(await listNames(app)).toEqual(['report.pdf']);
   });
 

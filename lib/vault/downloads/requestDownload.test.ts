@@ -83,10 +83,15 @@ describe('the prompt', () => {
 });
 
 describe('saving', () => {
-  it('adds the item to the listing, with a notice that has no name', async () => {
+  it('shows a notice that has no name', async () => {
     const itemId = await saveFile(app, 'a.txt', 'text');
 
     expect(getNotice(app)).toEqual({ type: 'downloadSaved', itemId });
+  });
+
+  it('adds the item to the listing', async () => {
+    const itemId = await saveFile(app, 'a.txt', 'text');
+
     expect(selectVaultListing(app.store.getState())).toMatchObject({
       items: [
         { id: itemId, displayName: 'a.txt', sizeBytes: 4, createdAt: app.services.clock.epochMs },

@@ -1,3 +1,4 @@
+import { wipeSession } from '@/lib/session/wipeSession';
 import { flushPromises, launchUnlockedApp, leaveAndReturn } from '@/test/launchApp';
 import { saveFile, unlockApp } from '@/test/vault/vaultActions';
 
@@ -49,4 +50,12 @@ it('asks the owner if the result arrives after the timeout and the next unlock',
   await flushPromises();
 
   expect(selectExport(app.store.getState()).status).toBe('awaitingConfirmation');
+});
+
+it('does not delay a wipe while an external dialog is open', async () => {
+  const { store } = await launchAppWithSaveDialog('external');
+
+  await store.dispatch(wipeSession('timeout'));
+
+  expect(store.getState().session.unclearedSessionIds).toEqual([]);
 });

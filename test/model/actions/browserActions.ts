@@ -18,7 +18,7 @@ export function openPage(scheme: 'https' | 'http'): Action {
   return {
     name: `openPage over ${scheme}`,
     screens: UNLOCKED_SCREENS,
-    perform(model, device) {
+    performAction(model, device) {
       device.dispatch(openTab());
       device.dispatch(submitAddress(`${scheme}://${model.getSessionMarker()}.test/`));
       device.dispatch(continueOverHttp());
@@ -31,7 +31,7 @@ export function openPage(scheme: 'https' | 'http'): Action {
 export function emitPageEvents(viewIndex: number): Action {
   return {
     name: `emitPageEvents from view ${viewIndex}`,
-    perform(_model, { process }) {
+    performAction(_model, { process }) {
       const view = selectElement(process.loadedViews, viewIndex);
       if (!view) return;
       const url = view.getRequestedUrl();
@@ -45,7 +45,7 @@ export function emitPageEvents(viewIndex: number): Action {
 export const copyText: Action = {
   name: 'copyText',
   screens: UNLOCKED_SCREENS,
-  perform(model, { services }) {
+  performAction(model, { services }) {
     model.isCopyFlagStored = false;
     services.clipboard.copyInsideApp(model.getSessionMarker());
   },

@@ -10,7 +10,7 @@ export function offerDownload(scheme: 'https' | 'http', extension: 'txt' | 'png'
   return {
     name: `offerDownload of ${extension} over ${scheme}`,
     screens: UNLOCKED_SCREENS,
-    perform(model, device) {
+    performAction(model, device) {
       const { responses } = device.services.downloadClient;
       const fileName = `${VAULT_MARKER}-${responses.size}.${extension}`;
       const url = `${scheme}://files.${model.getSessionMarker()}.test/${fileName}`;
@@ -26,7 +26,7 @@ export function offerDownload(scheme: 'https' | 'http', extension: 'txt' | 'png'
 export const acceptDownload: Action = {
   name: 'acceptDownload',
   screens: UNLOCKED_SCREENS,
-  perform(model, device) {
+  performAction(model, device) {
     if (device.getState().downloads.prompt?.status === 'ready') model.downloadCount += 1;
     device.dispatch(acceptDownloadPrompt());
   },
@@ -36,10 +36,10 @@ export function startDownload(extension: 'txt' | 'png'): Action {
   return {
     name: `startDownload of ${extension}`,
     screens: UNLOCKED_SCREENS,
-    async perform(model, device) {
-      await offerDownload('https', extension).perform(model, device);
+    async performAction(model, device) {
+      await offerDownload('https', extension).performAction(model, device);
       await device.process.scheduler.runAllTasks();
-      await acceptDownload.perform(model, device);
+      await acceptDownload.performAction(model, device);
     },
   };
 }

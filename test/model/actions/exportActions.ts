@@ -11,7 +11,7 @@ export function startExport(itemIndex: number): Action {
   return {
     name: `startExport ${itemIndex}`,
     screens: VAULT_SCREENS,
-    async perform(model, device) {
+    async performAction(model, device) {
       const itemId = selectElement(model.getItemIds(), itemIndex);
       if (itemId === undefined) return;
       // The owner has an export button for a listed file alone.
@@ -31,10 +31,10 @@ export function answerSaveDialog(answer: 'save' | 'cancel', durationMs: number):
   return {
     name: `answerSaveDialog with ${answer} after ${durationMs} ms`,
     screens: ['saveDialog'],
-    async perform(model, device) {
+    async performAction(model, device) {
       const { saveDialog, isSaveDialogExternal } = device.services.fileStore;
       if (!saveDialog) return;
-      if (isSaveDialogExternal) await returnToApp(durationMs).perform(model, device);
+      if (isSaveDialogExternal) await returnToApp(durationMs).performAction(model, device);
       if (answer === 'cancel') return saveDialog.cancelDialog();
       if (model.isOwnerPresent) model.approvedExportNames.add(saveDialog.displayName);
       saveDialog.confirmDialog();
@@ -47,7 +47,7 @@ export function answerExportQuestion(answer: 'save' | 'cancel'): Action {
   return {
     name: `answerExportQuestion with ${answer}`,
     screens: VAULT_SCREENS,
-    perform(model, device) {
+    performAction(model, device) {
       if (answer === 'save' && model.isOwnerPresent) {
         const { exportedFiles } = device.services.fileStore;
         for (const name of exportedFiles.keys()) model.approvedExportNames.add(name);

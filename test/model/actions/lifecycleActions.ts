@@ -10,7 +10,7 @@ import type { Action } from '../SessionCommand';
 export const tapWipe: Action = {
   name: 'tapWipe',
   screens: UNLOCKED_SCREENS,
-  perform(model, device) {
+  performAction(model, device) {
     model.recordWipe();
     void device.dispatch(wipeSession('manual'));
   },
@@ -19,7 +19,7 @@ export const tapWipe: Action = {
 export const crashScreen: Action = {
   name: 'crashScreen',
   screens: ['lock', ...UNLOCKED_SCREENS],
-  perform(model, device) {
+  performAction(model, device) {
     model.recordWipeAndLock();
     void device.dispatch(wipeSession('error'));
   },
@@ -28,7 +28,7 @@ export const crashScreen: Action = {
 export const retryWipe: Action = {
   name: 'retryWipe',
   screens: UNLOCKED_SCREENS,
-  perform(_model, device) {
+  performAction(_model, device) {
     if (!device.getState().session.hasWipeFailed) return;
     // Retry is on the browser screen.
     void device.dispatch(closeViewer());
@@ -39,7 +39,7 @@ export const retryWipe: Action = {
 export const retryLaunch: Action = {
   name: 'retryLaunch',
   screens: ['launch'],
-  perform(_model, device) {
+  performAction(_model, device) {
     if (device.getState().launch.status !== 'storageError') return;
     void device.dispatch(clearEndedSessions());
     void device.dispatch(loadStoredState());
@@ -48,7 +48,7 @@ export const retryLaunch: Action = {
 
 export const leaveApp: Action = {
   name: 'leaveApp',
-  perform(model, { process: { appLifecycle } }) {
+  performAction(model, { process: { appLifecycle } }) {
     if (appLifecycle.backgroundedAt !== null) return;
     model.timeout.recordBackground(model.nowMs);
     model.isOwnerPresent = false;
@@ -59,7 +59,7 @@ export const leaveApp: Action = {
 export function advanceTime(durationMs: number): Action {
   return {
     name: `advanceTime ${durationMs} ms`,
-    perform(model, { services }) {
+    performAction(model, { services }) {
       model.nowMs += durationMs;
       services.clock.advanceTime(durationMs);
     },
@@ -70,8 +70,8 @@ export function returnToApp(durationMs: number): Action {
   return {
     name: `returnToApp after ${durationMs} ms`,
     screens: ['otherApp'],
-    async perform(model, device) {
-      await advanceTime(durationMs).perform(model, device);
+    async performAction(model, device) {
+      await advanceTime(durationMs).performAction(model, device);
       model.recordForeground();
       device.process.appLifecycle.moveToForeground();
     },
@@ -80,7 +80,7 @@ export function returnToApp(durationMs: number): Action {
 
 export const terminateProcess: Action = {
   name: 'terminateProcess',
-  perform(model, device) {
+  performAction(model, device) {
     // The next process cannot know of a copy whose flag never reached storage.
     if (!model.isCopyFlagStored) device.services.clipboard.content = '';
     model.recordColdStart();
@@ -90,16 +90,16 @@ export const terminateProcess: Action = {
 
 export const rebootDevice: Action = {
   name: 'rebootDevice',
-  perform(model, device) {
+  performAction(model, device) {
     device.services.clock.monotonicMs = 0;
-    return terminateProcess.perform(model, device);
+    return terminateProcess.performAction(model, device);
   },
 };
 
 export function changeClock(offsetMs: number): Action {
   return {
     name: `changeClock by ${offsetMs} ms`,
-    perform(_model, { services }) {
+    performAction(_model, { services }) {
       services.clock.epochMs += offsetMs;
     },
   };
@@ -109,7 +109,7 @@ export function changeTimeout(sessionTimeoutSec: Settings['sessionTimeoutSec']):
   return {
     name: `changeTimeout to ${sessionTimeoutSec} s`,
     screens: ['verified'],
-    perform(model, device) {
+    performAction(model, device) {
       model.timeout.recordRequestedTimeout(sessionTimeoutSec * 1000);
       void device.dispatch(updateSettings({ sessionTimeoutSec }));
     },

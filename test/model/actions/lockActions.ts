@@ -22,7 +22,7 @@ function enterPin(pin: string, model: SessionModel, device: Device) {
 export const enterOwnerPin: Action = {
   name: 'enterOwnerPin',
   screens: KEYPAD_SCREENS,
-  perform(model, device) {
+  performAction(model, device) {
     model.recordAuthentication();
     model.isPinRequired = false;
     enterPin(OWNER_PIN, model, device);
@@ -33,7 +33,7 @@ export function enterWrongPins(attemptCount: number): Action {
   return {
     name: `enterWrongPins ${attemptCount} times`,
     screens: KEYPAD_SCREENS,
-    perform(model, device) {
+    performAction(model, device) {
       for (let attempt = 0; attempt < attemptCount; attempt += 1)
         enterPin(WRONG_PIN, model, device);
     },
@@ -44,7 +44,7 @@ export function scanFingerprint(result: BiometricResult): Action {
   return {
     name: `scanFingerprint with result ${result}`,
     screens: KEYPAD_SCREENS,
-    perform(model, device) {
+    performAction(model, device) {
       const isPermitted = !model.isPinRequired && model.nowMs >= model.throttle.lockoutUntilMs;
       if (isPermitted && result === 'success') model.recordAuthentication();
       device.services.biometrics.promptResult = result;

@@ -12,7 +12,7 @@ export const VAULT_SCREENS: Screen[] = ['lock', 'unverified', 'verified'];
 export const listFiles: Action = {
   name: 'listFiles',
   screens: VAULT_SCREENS,
-  perform(_model, device) {
+  performAction(_model, device) {
     void device.dispatch(loadVault());
   },
 };
@@ -21,7 +21,7 @@ export function openFile(itemIndex: number): Action {
   return {
     name: `openFile ${itemIndex}`,
     screens: VAULT_SCREENS,
-    perform(model, device) {
+    performAction(model, device) {
       const itemId = selectElement(model.getItemIds(), itemIndex);
       if (itemId === undefined) return;
       if (model.isOwnerPresent) model.viewerCount += 1;
@@ -34,7 +34,7 @@ export function deleteFile(itemIndex: number): Action {
   return {
     name: `deleteFile ${itemIndex}`,
     screens: VAULT_SCREENS,
-    perform(model, device) {
+    performAction(model, device) {
       const itemId = selectElement(model.getItemIds(), itemIndex);
       if (itemId === undefined) return;
       if (model.isOwnerPresent) model.deletedItemIds.add(itemId);
