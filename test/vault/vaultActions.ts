@@ -23,6 +23,11 @@ export async function openPrompt({ store }: TestApp, url = FILE_URL): Promise<vo
   await flushPromises();
 }
 
+export async function promptForResponse(app: TestApp, response: FakeResponse | 'stalled') {
+  app.services.downloadClient.responses.set(FILE_URL, response);
+  await openPrompt(app);
+}
+
 export async function acceptPrompt({ store }: TestApp): Promise<void> {
   store.dispatch(acceptDownloadPrompt());
   await flushPromises();
