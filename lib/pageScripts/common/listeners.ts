@@ -1,7 +1,8 @@
 import { wrapMethod } from './wrapMethod';
 
 // An event on the document passes the window in its capture phase.
-type CapturedEventMap = WindowEventMap & Pick<DocumentEventMap, 'fullscreenchange'>;
+type CapturedEventMap = WindowEventMap &
+  Pick<DocumentEventMap, 'fullscreenchange' | 'readystatechange'>;
 
 const listenerRegistrations: (() => void)[] = [];
 

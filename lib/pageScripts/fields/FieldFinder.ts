@@ -1,8 +1,9 @@
 import {
   type FieldCallback,
+  scanAutofocusFields,
   scanDescendants,
   scanRecords,
-  scanToDocumentEnd,
+  scanWholeDocument,
 } from './scanForFields';
 
 const OBSERVER_OPTIONS = { subtree: true, childList: true, attributeFilter: ['contenteditable'] };
@@ -29,7 +30,7 @@ export class FieldFinder {
 
   scanDocument(): void {
     this.hasUnreadRecords = false;
-    scanDescendants(document, this.onField);
+    scanWholeDocument(this.onField);
   }
 
   /** Reports every field that has not been reported yet. */
@@ -55,9 +56,9 @@ export class FieldFinder {
     const firstNode = records[0]?.addedNodes[0];
 
     if (isLargeBatch && document.readyState === 'loading' && firstNode?.isConnected) {
-      // The parser makes one record for each node, and only appends. A script's batch can also
-      // reach earlier nodes, so the whole document is scanned once before the focus moves.
-      scanToDocumentEnd(firstNode, this.onField);
+      // The parser makes one record for each node. One scan, when parsing ends or before the focus
+      // moves, replaces reading them. Only autofocus moves the focus with no earlier event.
+      scanAutofocusFields(firstNode, this.onField);
       this.hasUnreadRecords = true;
     } else if (isLargeBatch && records.length * ELEMENTS_PER_RECORD > this.totalRecordCount) {
       this.scanDocument();

@@ -31,6 +31,7 @@ export function protectFields({ allowAutofill }: { allowAutofill: boolean }): vo
 
   addShadowRootListener((root) => finder.addShadowRoot(root));
   addDesignModeListener(() => finder.scanDocument());
+  addWindowListener('readystatechange', () => finder.scanPendingChanges());
 
   for (const type of ['pointerdown', 'keydown'] as const) {
     addWindowListener(type, ({ isTrusted }) => {

@@ -12,8 +12,14 @@ export function scanDescendants(parent: ParentNode, onField: FieldCallback): voi
   parent.querySelectorAll(getFieldSelector()).forEach(onField);
 }
 
+/** An engine has a fast path for each simple selector, but none for a list of them. */
+export function scanWholeDocument(onField: FieldCallback): void {
+  for (const selector of getFieldSelector().split(', '))
+    document.querySelectorAll(selector).forEach(onField);
+}
+
 // A field named "contains" or "matches" hides that method of its form.
-const { contains, matches } = Element.prototype;
+const { contains, hasAttribute, matches } = Element.prototype;
 
 function scanSubtree(element: Element, onField: FieldCallback): void {
   if (matches.call(element, getFieldSelector())) onField(element);
@@ -32,12 +38,21 @@ export function scanRecords(records: MutationRecord[], onField: FieldCallback): 
   }
 }
 
-/** Scans `firstNode` and every node after it in document order. */
-export function scanToDocumentEnd(firstNode: Node, onField: FieldCallback): void {
-  if (isElement(firstNode)) scanSubtree(firstNode, onField);
+function scanAutofocusSubtree(node: Node, onField: FieldCallback): void {
+  if (
+    isElement(node) &&
+    (hasAttribute.call(node, 'autofocus') || node.querySelector('[autofocus]'))
+  ) {
+    scanSubtree(node, onField);
+  }
+}
+
+/** Scans the parts of the document, from `firstNode` to its end, that have an autofocus element. */
+export function scanAutofocusFields(firstNode: Node, onField: FieldCallback): void {
+  scanAutofocusSubtree(firstNode, onField);
   for (let ancestor: Node | null = firstNode; ancestor; ancestor = ancestor.parentElement) {
     for (let node = ancestor.nextSibling; node; node = node.nextSibling) {
-      if (isElement(node)) scanSubtree(node, onField);
+      scanAutofocusSubtree(node, onField);
     }
   }
 }

@@ -8,14 +8,14 @@ type LegacyGetUserMedia = (
 ) => void;
 
 /** Legacy and prefixed APIs that TypeScript's DOM library leaves out. */
-export interface LegacyNavigator extends Navigator {
+interface LegacyNavigator extends Navigator {
   getUserMedia?: LegacyGetUserMedia;
   webkitGetUserMedia?: LegacyGetUserMedia;
 }
 
 type SpeechRecognizer = EventTarget & { start(): void };
 
-export interface SpeechWindow extends Window {
+interface SpeechWindow extends Window {
   webkitSpeechRecognition?: { prototype: SpeechRecognizer; new (): SpeechRecognizer };
 }
 

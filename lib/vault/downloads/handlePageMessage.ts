@@ -3,7 +3,8 @@ import { parseWebUrl } from '@/lib/browser/webUrl';
 import type { AppThunk } from '@/lib/store';
 
 import { PageFileReader } from '../pageFiles/PageFileReader';
-import { parsePageDownload, type PageDownload } from '../pageFiles/parsePageDownload';
+import { parsePageDownload } from '../pageFiles/parsePageDownload';
+import type { PageDownload } from '../pageFiles/protocol';
 import { DownloadError, MAX_PAGE_FILE_BYTES } from './downloadError';
 import { selectCanOpenPrompt } from './downloadPrompt';
 import { describeFile } from './downloadSource';

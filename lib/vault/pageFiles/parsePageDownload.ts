@@ -9,8 +9,6 @@ import {
   type PageDownload,
 } from './protocol';
 
-export type { PageDownload };
-
 // Leaves room for JSON escapes in the longest URL and file name.
 const MAX_MESSAGE_LENGTH = 4 * MAX_URL_LENGTH;
 

@@ -2,7 +2,8 @@ import { expect, type Page } from '@playwright/test';
 
 import { getPageScript } from '@/lib/pageScripts/getPageScript';
 import { PageFileReader } from '@/lib/vault/pageFiles/PageFileReader';
-import { type PageDownload, parsePageDownload } from '@/lib/vault/pageFiles/parsePageDownload';
+import { parsePageDownload } from '@/lib/vault/pageFiles/parsePageDownload';
+import type { PageDownload } from '@/lib/vault/pageFiles/protocol';
 
 /** Each defines the bridge as one kind of web view does. */
 export const BRIDGE_SCRIPTS = {

@@ -77,10 +77,16 @@ test('marks a field that a large batch inserts before its first node', async ({ 
   expect(await getFocusedFields(page)).toEqual([PROTECTED_ATTRIBUTES]);
 });
 
-test('marks a field of a large document that is still loading', async ({ page }) => {
+test('marks a field of a large document when parsing ends', async ({ page }) => {
+  await openHtml(page, `<script>;</script>${'<i></i>'.repeat(200)}<input><script>;</script>`);
+
+  await expect(page.getByRole('textbox')).toHaveAttribute('autocomplete', 'off');
+});
+
+test('marks an autofocus field of a large document that is still loading', async ({ page }) => {
   await openHtml(
     page,
-    `<div><script>;</script>${'<i></i>'.repeat(200)}</div><p><input id="field"></p>
+    `<div><script>;</script>${'<i></i>'.repeat(200)}</div><p><input id="field" autofocus></p>
     <script>document.title = field.autocomplete</script>`,
   );
 

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { getInnermostFrame } from './openHtml';
 
-export type FieldAttributes = Record<string, string | null>;
+type FieldAttributes = Record<string, string | null>;
 
 export const PROTECTED_ATTRIBUTES = {
   autocomplete: 'off',
