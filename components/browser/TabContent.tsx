@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,6 +20,10 @@ export function TabContent() {
   const tab = useAppSelector(selectSelectedTab);
   const hasWipeFailed = useAppSelector((state) => state.session.hasWipeFailed);
 
+  // After a wipe, the cover and the address field get the first frame. The cover hides the rest.
+  const isAfterManualWipe = useAppSelector((state) => state.session.trigger === 'manual');
+  const isBlankTabDrawn = useDeferredValue(true, !isAfterManualWipe);
+
   if (hasWipeFailed) {
     return (
       <MessagePage
@@ -34,7 +39,7 @@ export function TabContent() {
   return (
     <View style={styles.content}>
       <LiveWebViews />
-      {getTabContent(tab) === 'blank' && <BlankTab />}
+      {getTabContent(tab) === 'blank' && isBlankTabDrawn && <BlankTab />}
       {tab.error && <PageErrorView tabId={tab.id} error={tab.error} />}
       <LoadProgress />
     </View>

@@ -1,7 +1,7 @@
 import { createBlankTab, type PageError, type Tab } from './tab';
 
 export const MAX_TAB_COUNT = 100;
-const MAX_LIVE_VIEW_COUNT = 8;
+export const MAX_LIVE_VIEW_COUNT = 8;
 
 /** One instance of a web view. The object never changes: a recreated view has a new `key`. */
 export interface LiveView {
