@@ -52,14 +52,14 @@ describe('the viewer', () => {
     expect(screen.getByText(expectedText)).toBeVisible();
   });
 
-  it('offers a copy of a PDF that PdfView cannot read', async () => {
+  it('says that it has no preview of a PDF that PdfView cannot read', async () => {
     const { PdfView } = await openVault('report.pdf');
     await pressControls('report.pdf');
     await runAction(() => PdfView.mock.lastCall?.[0].onError());
     expect(getHeading('No preview')).toBeVisible();
   });
 
-  it('offers a copy of an image that cannot be decoded', async () => {
+  it('says that it has no preview of an image that cannot be decoded', async () => {
     await openVault('photo.png');
     await pressControls('photo.png');
     await runAction(() => fireEvent(screen.getByLabelText('photo.png'), 'error'));

@@ -12,7 +12,7 @@ export const PDFJS_PATH = '/pdfjs';
 
 export const RPC_OPTIONS = { serialize: JSON.stringify, deserialize: JSON.parse, timeout: -1 };
 
-export interface ViewSize {
+interface ViewSize {
   width: number;
   height: number;
 }

@@ -6,6 +6,8 @@ import {
 } from 'expo-haptics';
 import { Platform, Pressable, type PressableProps } from 'react-native';
 
+import { ignoreError } from '@/lib/common/ignoreError';
+
 function playHapticTap(): Promise<void> {
   // On Android, impactAsync runs the vibration motor even if touch feedback is turned off.
   return Platform.OS === 'android'
@@ -22,7 +24,7 @@ export function HapticPressable({ onPress, ...pressableProps }: HapticPressableP
   function handlePress() {
     onPress();
     // It rejects on a device that has no vibration motor.
-    playHapticTap().catch(() => undefined);
+    playHapticTap().catch(ignoreError);
   }
 
   return <Pressable role="button" {...pressableProps} onPress={handlePress} />;

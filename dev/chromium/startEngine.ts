@@ -73,5 +73,5 @@ export async function startEngine(options: EngineOptions & ServerOptions) {
     await Promise.all([closeServer(server), browser.close()]);
   }
 
-  return { url, browser, pagesByViewId, stop: stopEngine };
+  return { url, browser, pagesByViewId, stopEngine };
 }

@@ -6,7 +6,7 @@ import { ListenerSet } from '@/test/fakes/ListenerSet';
 
 import { DEFAULT_PHONE_SETTINGS, PHONE_SETTINGS_KEY, type PhoneSettings } from './phoneSettings';
 
-export interface SystemDialog {
+interface SystemDialog {
   title: string;
   message: string;
   confirmLabel: string;

@@ -67,7 +67,7 @@ export async function startFixtureSites() {
     httpsPort: await listenOnLoopback(httpsServer),
     certificate,
     requestLog,
-    stop: () => Promise.all([closeServer(httpServer), closeServer(httpsServer)]),
+    stopSites: () => Promise.all([closeServer(httpServer), closeServer(httpsServer)]),
   };
 }
 

@@ -84,7 +84,7 @@ async function takeScreenshots() {
     );
   } finally {
     await browser.close();
-    await preview.stop();
+    await preview.stopPreview();
   }
 }
 

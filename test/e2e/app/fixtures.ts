@@ -13,7 +13,7 @@ export const test = baseTest.extend<{ app: AppDriver }, { preview: Preview }>({
     async ({}, provideFixture) => {
       const preview = await startPreview({ pixelRatio: 1 });
       await provideFixture(preview);
-      await preview.stop();
+      await preview.stopPreview();
     },
     { scope: 'worker' },
   ],

@@ -1,7 +1,5 @@
-import type { AppDriver } from '../preview/AppDriver';
+import { WRONG_PIN, type AppDriver } from '../preview/AppDriver';
 import { expect, expectLockScreen, expectOneBlankTab, messages, test } from './fixtures';
-
-const WRONG_PIN = '1111';
 
 async function enterWrongPin(app: AppDriver) {
   await app.enterPin(WRONG_PIN);

@@ -67,24 +67,18 @@ test('explains why a tapped link to another app does not open', async ({ app, pa
   await expect(page.getByText(messages.notice.schemeBlocked)).toBeVisible();
 });
 
-test('closes the menu, goes back in the page, then leaves the app on Android Back', async ({
-  app,
-}) => {
+test('keeps the history when Android Back leaves an error page', async ({ app }) => {
   await app.launchUnlocked();
-  const site = await app.openSite('coast.test');
-  await site.getByRole('link', { name: 'What to pack' }).click();
-  await app.getButton(messages.browser.menu).click();
-  await expect(app.getButton(messages.common.back)).toBeEnabled();
+  await app.openSite('coast.test');
+  const site = await app.openSite('coast.test/packing');
+  await app.submitAddress('unknown.test');
+  await app.getHeading(messages.pageError.connectionTitle).waitFor();
+  await expect.poll(() => site.url()).toMatch(/^chrome-error:/);
 
   await app.pressAndroidBack();
-  await expect(app.getButton(messages.settings.title)).toBeHidden();
+  await expect(app.getAddressField()).toHaveValue('https://coast.test/packing');
+  await app.getWebView().waitFor();
   await app.pressAndroidBack();
+
   await expect(site).toHaveURL('https://coast.test/');
-  await app.getButton(messages.browser.menu).click();
-  await expect(app.getButton(messages.common.back)).toBeDisabled();
-  await app.getButton(messages.common.close).click();
-  await app.pressAndroidBack();
-
-  await app.getButton('Return to the app').click();
-  expect(await app.getSitePage()).toBe(site);
 });

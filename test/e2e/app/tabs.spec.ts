@@ -1,14 +1,5 @@
-import type { Page } from '@playwright/test';
-
+import { terminateRenderer } from '../preview/terminateRenderer';
 import { expect, messages, test } from './fixtures';
-
-async function terminateRenderer(site: Page) {
-  const cdp = await site.context().newCDPSession(site);
-  const closeEvent = new Promise((resolve) => site.once('close', resolve));
-  // The renderer ends before it can answer.
-  cdp.send('Page.crash').catch(() => undefined);
-  await closeEvent;
-}
 
 test('shares a login with a second tab', async ({ app }) => {
   await app.launchUnlocked();

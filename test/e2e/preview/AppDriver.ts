@@ -13,15 +13,15 @@ import { NodeCryptoProvider } from '@/test/fakes/NodeCryptoProvider';
 import type { Preview } from './startPreview';
 
 export const TEST_PIN = '2580';
-
-export type Messages = typeof englishMessages;
+export const WRONG_PIN = '1111';
 
 /** Operates the preview in `page` as a user does, by the roles and labels of its elements. */
 export class AppDriver {
+  readonly messages = englishMessages;
+
   constructor(
     readonly page: Page,
     readonly preview: Preview,
-    readonly messages: Messages = englishMessages,
   ) {}
 
   getButton(name: string): Locator {

@@ -5,16 +5,15 @@ import { text } from 'node:stream/consumers';
 
 import { spawnExpo } from '@/dev/spawnExpo';
 
-/** `PREVIEW_DIRECTORY` lets two runs in one checkout build at the same time. */
-export const PREVIEW_DIRECTORY = path.resolve(process.env.PREVIEW_DIRECTORY ?? 'build/preview');
+export const PREVIEW_DIRECTORY = path.resolve('build/preview');
 
-/** Writes a production export of `dev/` to `outputDirectory`. */
-export async function buildPreview(outputDirectory = PREVIEW_DIRECTORY): Promise<void> {
+/** Writes a production export of `dev/` to `PREVIEW_DIRECTORY`. */
+export async function buildPreview(): Promise<void> {
   const bundler = spawnExpo('export', [
     '--platform',
     'web',
     '--output-dir',
-    path.resolve(outputDirectory),
+    PREVIEW_DIRECTORY,
     // On 2 cores, Metro's default is one worker.
     '--max-workers',
     String(availableParallelism()),

@@ -6,21 +6,21 @@ import { startFixtureSites } from '@/dev/sites/startFixtureSites';
 import { PREVIEW_DIRECTORY } from './buildPreview';
 
 /** Serves the output of `buildPreview` with an engine that reaches the fixture sites alone. */
-export async function startPreview({ outputDirectory = PREVIEW_DIRECTORY, pixelRatio = 2 } = {}) {
+export async function startPreview({ pixelRatio = 2 } = {}) {
   const sites = await startFixtureSites();
   const engine = await startEngine({
     sites,
     pixelRatio,
     isOffline: true,
-    handlePageRequest: sirv(outputDirectory, { dotfiles: true }),
+    handlePageRequest: sirv(PREVIEW_DIRECTORY, { dotfiles: true }),
   });
 
   async function stopPreview() {
-    await engine.stop();
-    await sites.stop();
+    await engine.stopEngine();
+    await sites.stopSites();
   }
 
-  return { url: engine.url, engine, sites, stop: stopPreview };
+  return { url: engine.url, engine, sites, stopPreview };
 }
 
 export type Preview = Awaited<ReturnType<typeof startPreview>>;

@@ -1,9 +1,7 @@
 import { LOCK_KEY } from '@/lib/lock/lockRecord';
 
-import { TEST_PIN } from '../preview/AppDriver';
+import { TEST_PIN, WRONG_PIN } from '../preview/AppDriver';
 import type { Tour } from './tour';
-
-const WRONG_PIN = '1111';
 
 export const tourFirstRun: Tour = async (app, visitState) => {
   const { biometrics, common, forgotPin, lockout, pin } = app.messages;
