@@ -1,5 +1,5 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Paper's plugin leaves the components that the app does not import out of release bundles.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  // Leaves out the Paper components that the app does not import.
+  plugins: ['react-native-paper/babel'],
 };

@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ES_MODULE_PACKAGES = [
   'react-native',
   '@react-native',
@@ -11,11 +13,11 @@ const ES_MODULE_PACKAGES = [
   'content-disposition',
 ];
 
-function createProject(platform, testDirectories) {
+function createProject(platform, testPatterns) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: testDirectories.map((directory) => `<rootDir>/${directory}/**/*.test.{ts,tsx}`),
+    testMatch: testPatterns.map((pattern) => `<rootDir>/${pattern}.test.{ts,tsx}`),
     modulePathIgnorePatterns: ['<rootDir>/build/'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     setupFilesAfterEnv: ['<rootDir>/test/setupJest.ts'],
@@ -27,14 +29,14 @@ function createProject(platform, testDirectories) {
   };
 }
 
-const PLATFORM_DIRECTORIES = ['app', 'components', 'hooks', 'native'];
-// These have no platform branch, so their tests run under one preset.
-const SHARED_DIRECTORIES = ['constants', 'data', 'lib', 'modules', 'plugins', 'scripts'];
-
 module.exports = {
-  testTimeout: 30_000,
+  // On 2 cores, the default is one worker.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  // The first screen test of a run with an empty cache also transforms React Native.
+  testTimeout: 90_000,
   projects: [
-    createProject('android', [...PLATFORM_DIRECTORIES, ...SHARED_DIRECTORIES]),
-    createProject('ios', PLATFORM_DIRECTORIES),
+    createProject('android', ['**/*']),
+    // The other tests reach no code that differs between the platforms.
+    createProject('ios', ['native/**/*', 'app/{Autofill,Browser}Screen']),
   ],
 };

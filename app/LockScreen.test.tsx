@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { createFakeServices } from '@/test/fakes/createFakeServices';
@@ -10,6 +10,7 @@ import {
   pressControls,
   renderApp,
   renderUnlockedApp,
+  runAction,
 } from '@/test/renderApp';
 
 async function renderTimedOutAppWithFingerprint() {
@@ -87,6 +88,7 @@ describe('after five wrong PINs', () => {
     const { clock } = await renderApp(await installApp());
     await enterPin(WRONG_PIN.repeat(5));
     clock.advanceTime(30_000);
-    await waitFor(() => expect(screen.getByLabelText('1')).toBeEnabled(), { timeout: 10_000 });
+    await runAction(() => jest.runOnlyPendingTimers());
+    expect(screen.getByLabelText('1')).toBeEnabled();
   });
 });

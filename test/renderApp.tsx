@@ -8,6 +8,9 @@ import type { FakeServices } from './fakes/createFakeServices';
 import { flushPromises, launchUnlockedApp, leaveAndReturn, OWNER_PIN } from './launchApp';
 import { saveFile } from './vault/vaultActions';
 
+// Lists, the wipe fade and the countdown set timers, which must fire only when a test asks.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+
 /** Runs `action`, then lets React and every pending promise settle. */
 export async function runAction(action: () => unknown): Promise<void> {
   await act(async () => {

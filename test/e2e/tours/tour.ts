@@ -10,7 +10,9 @@ export function setSystemLanguage(page: Page, languageTag: string): Promise<void
   return page.evaluate((tag) => {
     Object.defineProperty(navigator, 'languages', { configurable: true, value: [tag] });
     window.dispatchEvent(new Event('languagechange'));
-    // React renders in a later task, and a measured layout needs one more frame.
-    return new Promise<void>((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+    // React renders in a message task that it has already posted, so this one runs after it.
+    const { port1, port2 } = new MessageChannel();
+    port2.postMessage(null);
+    return new Promise<void>((resolve) => (port1.onmessage = () => resolve()));
   }, languageTag);
 }
