@@ -1,15 +1,9 @@
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
-
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
 
-function createTheme(baseTheme: MD3Theme, colors: Colors) {
-  return {
-    ...baseTheme,
-    colors: { ...baseTheme.colors, ...colors, outlineVariant: colors.divider },
-  };
+/** The values that replace those of Paper's default theme. */
+function createThemeOverrides(colors: Colors, isDark: boolean) {
+  return { dark: isDark, colors: { ...colors, outlineVariant: colors.divider } };
 }
 
-export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_COLORS);
-export const DARK_THEME = createTheme(MD3DarkTheme, DARK_COLORS);
-
-export type AppTheme = typeof LIGHT_THEME;
+export const LIGHT_THEME_OVERRIDES = createThemeOverrides(LIGHT_COLORS, false);
+export const DARK_THEME_OVERRIDES = createThemeOverrides(DARK_COLORS, true);
