@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
-import { ThemeProvider as PaperThemeProvider, useTheme } from 'react-native-paper';
+import { ThemeProvider as PaperThemeProvider, useTheme, type MD3Theme } from 'react-native-paper';
 
 import { DARK_THEME_OVERRIDES, LIGHT_THEME_OVERRIDES } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
@@ -15,7 +15,7 @@ export function ThemeProvider({ children }: PropsWithChildren) {
   const themeName = useAppSelector((state) => state.settings.theme);
   const isStateLoaded = useAppSelector((state) => state.launch.status !== 'loading');
   const isDark = (themeName === 'system' ? systemScheme : themeName) === 'dark';
-  const theme = useTheme(isDark ? DARK_THEME_OVERRIDES : LIGHT_THEME_OVERRIDES);
+  const theme = useTheme<MD3Theme>(isDark ? DARK_THEME_OVERRIDES : LIGHT_THEME_OVERRIDES);
 
   useEffect(() => {
     if (isStateLoaded) systemAppearance.setTheme(themeName);
