@@ -3,7 +3,14 @@ import path from 'node:path';
 
 import { type Browser, chromium } from 'playwright-core';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+// The headless shell comes first because it opens a page sooner.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'google-chrome-stable',
+];
 
 const MACOS_PATHS = [
   '/Applications/Chromium.app/Contents/MacOS/Chromium',

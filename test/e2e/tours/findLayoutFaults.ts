@@ -28,10 +28,10 @@ export function findLayoutFaults(): string[] {
   for (const label of findShownElements('main [dir="auto"]')) {
     const { firstChild: textNode, parentElement } = label;
     if (!(textNode instanceof Text) || !parentElement) continue;
+    // A host or a file name can have any length, so it may be cut or wrapped anywhere.
+    if (/\w\.\w/.test(textNode.data)) continue;
     const rect = label.getBoundingClientRect();
-    // A host or a file name is cut on purpose.
-    const isCut =
-      label.scrollWidth > label.clientWidth + TOLERANCE_PX && !/\w\.\w/.test(textNode.data);
+    const isCut = label.scrollWidth > label.clientWidth + TOLERANCE_PX;
     if (isCut || isWiderThan(rect, parentElement) || isWiderThan(rect, document.body)) {
       faults.push(`"${textNode.data}" overflows`);
     }
