@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Heading } from '@/components/ui/Heading';
 import { Logo } from '@/components/ui/Logo';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useLayout } from '@/contexts/LayoutContext';
 
 export interface PinHeaderProps {
@@ -21,7 +22,8 @@ export function PinHeader({
   hasLogo = false,
   children,
 }: PinHeaderProps) {
-  const { isCompact } = useLayout();
+  const layout = useLayout();
+  const isCompact = layout.isCompact || layout.fontScale > MAX_CONTROL_FONT_SCALE;
 
   return (
     <>
