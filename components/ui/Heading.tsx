@@ -9,6 +9,11 @@ const CAPITAL_WIDTH_EM = 0.78;
 const IDEOGRAPH_PATTERN = /[\u3000-\u9FFF]/;
 const MIN_SINGLE_LINE_FONT_SIZE = 20;
 
+function getWholeWordFontSize(text: string, width: number): number {
+  const wordLengths = text.match(WORD_PATTERN)?.map((word) => word.length) ?? [1];
+  return Math.floor(width / (Math.max(...wordLengths) * CAPITAL_WIDTH_EM));
+}
+
 /** Chinese and Japanese have no word to wrap at, so a short heading shrinks to one line. */
 function getSingleLineFontSize(text: string, width: number): number {
   if (!IDEOGRAPH_PATTERN.test(text)) return Infinity;
@@ -26,8 +31,7 @@ interface HeadingProps extends AppTextProps {
 export function Heading({ variant, children, availableWidth, ...textProps }: HeadingProps) {
   const { contentWidth } = useLayout();
   const width = availableWidth ?? contentWidth;
-  const wordLengths = children.match(WORD_PATTERN)?.map((word) => word.length) ?? [1];
-  const maxFontSize = Math.floor(width / (Math.max(...wordLengths) * CAPITAL_WIDTH_EM));
+  const maxFontSize = getWholeWordFontSize(children, width);
   const fontSize = Math.min(
     TEXT_ROLES[variant].fontSize,
     maxFontSize,
