@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/contexts/ServicesContext';
@@ -10,13 +11,18 @@ import { registerWebView } from '@/lib/browser/registerWebView';
 import { selectLiveViews, selectVisibleViewKey } from '@/lib/browser/selectors';
 import { getPageScript } from '@/lib/pageScripts/getPageScript';
 
-function LiveWebView({ view }: { view: LiveView }) {
+interface LiveWebViewProps {
+  view: LiveView;
+  isShown: boolean;
+  /** False for the shown view while another screen covers the browser. */
+  isVisible: boolean;
+}
+
+function LiveWebView({ view, isShown, isVisible }: LiveWebViewProps) {
   const dispatch = useAppDispatch();
   const { WebView } = useServices();
-  const isScreenFocused = useIsFocused();
   const sessionId = useAppSelector((state) => state.session.id);
   const allowAutofill = useAppSelector((state) => state.settings.allowAutofill);
-  const isShown = useAppSelector((state) => selectVisibleViewKey(state) === view.key);
 
   return (
     <View
@@ -30,7 +36,7 @@ function LiveWebView({ view }: { view: LiveView }) {
         initialUrl={view.initialUrl}
         pageScript={getPageScript({ allowAutofill })}
         allowAutofill={allowAutofill}
-        isVisible={isShown && isScreenFocused}
+        isVisible={isVisible}
         onNavigationRequest={(request) => dispatch(handleNavigationRequest(view.key, request))}
         onEvent={(event) => dispatch(handleWebViewEvent(view.key, event))}
       />
@@ -39,7 +45,19 @@ function LiveWebView({ view }: { view: LiveView }) {
 }
 
 export function LiveWebViews() {
-  return useAppSelector(selectLiveViews).map((view) => <LiveWebView key={view.key} view={view} />);
+  const views = useAppSelector(selectLiveViews);
+  const shownViewKey = useAppSelector(selectVisibleViewKey);
+  // Deferred, so that pausing the page does not delay the first frame of the screen above it.
+  const isScreenFocused = useDeferredValue(useIsFocused());
+
+  return views.map((view) => (
+    <LiveWebView
+      key={view.key}
+      view={view}
+      isShown={view.key === shownViewKey}
+      isVisible={view.key === shownViewKey && isScreenFocused}
+    />
+  ));
 }
 
 const styles = StyleSheet.create({

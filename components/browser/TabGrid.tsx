@@ -42,7 +42,7 @@ export function TabGrid({ onSelect, onClose }: TabGridProps) {
       data={tabs}
       numColumns={COLUMN_COUNT}
       initialScrollIndex={initialRowIndex}
-      initialNumToRender={visibleRowCount + 1}
+      initialNumToRender={visibleRowCount}
       windowSize={3}
       getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
       contentContainerStyle={styles.content}
